@@ -9,6 +9,8 @@ export * from './rules/label';
 export * from './rules/limits';
 export * from './rules/lineup';
 export * from './rules/lock';
+export * from './rules/names';
+export * from './rules/packing';
 export * from './rules/rulebook';
 export * from './rules/scoring';
 export * from './rules/squad';

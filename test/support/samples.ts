@@ -64,7 +64,7 @@ export const sampleTeam = (changes = {}) => ({
   source: 'generated',
   relaxed: [],
   exportMark: null,
-  late: false,
+  receivedAt: null,
   createdAt: STAMP,
   updatedAt: STAMP,
   deleted: false,

@@ -26,8 +26,8 @@ export const teamSchema = lineupSchema.extend({
   relaxed: z.array(z.enum(RELAXABLE_RULES)).max(RELAXABLE_RULES.length),
   /** What was exported and when; a null lineup means unmarked then. It merges by its own time, not `updatedAt`. */
   exportMark: z.object({ lineup: lineupSchema.nullable(), at: instantSchema }).nullable(),
-  /** Set by the server alone: this lineup reached it after the lock, so it is not ranked. */
-  late: z.boolean().default(false),
+  /** Set by the server alone: when this lineup reached it. Only a lineup received before the lock is ranked. */
+  receivedAt: instantSchema.nullable().default(null),
   createdAt: instantSchema,
 });
 export type Team = z.infer<typeof teamSchema>;

@@ -2,8 +2,9 @@ import type { Player } from '../records/match';
 import type { Lineup, RelaxableRule } from '../records/team';
 import { describeGroupRule, holdsGroupRule } from './groupRules';
 import { ROLES, TEAM_SIZE, type Limits } from './limits';
+import { nameOf } from './names';
 import { scoreOf, sumCredits } from './scoring';
-import { countRoles, playerOf, playersOf, type Squad } from './squad';
+import { countRoles, playersOf, type Squad } from './squad';
 import { BASE_RULES, type TeamRules } from './teamRules';
 import { counted, countedRole } from './words';
 
@@ -53,9 +54,10 @@ export function checkLineup(lineup: Lineup, squad: Squad, rules: TeamRules = BAS
   const faults = limitFaults(players, squad, rules);
   for (const id of rules.fixedIds)
     if (!lineup.playerIds.includes(id))
-      faults.push({ rule: 'fixed', message: `${playerOf(id, squad).name} is a fixed player` });
-  for (const { id, name } of players)
-    if (rules.pool && !rules.pool.has(id)) faults.push({ rule: 'pool', message: `${name} is not in your pool` });
+      faults.push({ rule: 'fixed', message: `${nameOf(id, squad)} is a fixed player` });
+  for (const { id } of players)
+    if (rules.pool && !rules.pool.has(id))
+      faults.push({ rule: 'pool', message: `${nameOf(id, squad)} is not in your pool` });
   for (const rule of rules.groupRules)
     if (!holdsGroupRule(rule, lineup)) faults.push({ rule: 'groups', message: describeGroupRule(rule, squad) });
   return faults;
@@ -64,3 +66,7 @@ export function checkLineup(lineup: Lineup, squad: Squad, rules: TeamRules = BAS
 /** A team's score once the match is completed. A team outside the base limits gets none. */
 export const finalScoreOf = (lineup: Lineup, squad: Squad): number | null =>
   checkLineup(lineup, squad).length === 0 ? scoreOf(lineup, squad) : null;
+
+/** The better of a best score so far and this team's. Only a team that would lead is worth validating. */
+export const bestScoreOf = (best: number | null, lineup: Lineup, squad: Squad): number | null =>
+  best !== null && scoreOf(lineup, squad) <= best ? best : (finalScoreOf(lineup, squad) ?? best);

@@ -1,6 +1,7 @@
 import type { GroupRule } from '../records/strategy';
 import type { Lineup } from '../records/team';
-import { playerOf, type Squad } from './squad';
+import { nameOf } from './names';
+import type { Squad } from './squad';
 import { listOf } from './words';
 
 export function holdsGroupRule(rule: GroupRule, lineup: Pick<Lineup, 'playerIds' | 'captainId'>): boolean {
@@ -18,15 +19,15 @@ export function holdsGroupRule(rule: GroupRule, lineup: Pick<Lineup, 'playerIds'
 }
 
 export function describeGroupRule(rule: GroupRule, squad: Squad): string {
-  const nameOf = (id: string) => playerOf(id, squad).name;
+  const named = (id: string) => nameOf(id, squad);
   switch (rule.kind) {
     case 'atLeast':
-      return `At least ${rule.count} of ${listOf(rule.playerIds.map(nameOf), 3)}`;
+      return `At least ${rule.count} of ${listOf(rule.playerIds.map(named), 3)}`;
     case 'atMost':
-      return `At most ${rule.count} of ${listOf(rule.playerIds.map(nameOf), 3)}`;
+      return `At most ${rule.count} of ${listOf(rule.playerIds.map(named), 3)}`;
     case 'captainWith':
-      return `If ${nameOf(rule.captainId)} is captain, include ${nameOf(rule.playerId)}`;
+      return `If ${named(rule.captainId)} is captain, include ${named(rule.playerId)}`;
     case 'captainWithout':
-      return `If ${nameOf(rule.captainId)} is captain, leave out ${nameOf(rule.playerId)}`;
+      return `If ${named(rule.captainId)} is captain, leave out ${named(rule.playerId)}`;
   }
 }

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import type { Match, MatchStatus } from '../records/match';
+import type { Team } from '../records/team';
 
 type Timed = Pick<Match, 'status' | 'startsAt'>;
 
@@ -10,3 +11,7 @@ export function statusAt({ status, startsAt }: Timed, now: number): MatchStatus 
 }
 
 export const isLocked = (match: Timed, now: number): boolean => statusAt(match, now) !== 'upcoming';
+
+/** The team's lineup reached the server after the lock: it gets a score, and no rank. */
+export const isLate = ({ receivedAt }: Pick<Team, 'receivedAt'>, { startsAt }: Timed): boolean =>
+  receivedAt !== null && Date.parse(receivedAt) >= Date.parse(startsAt);

@@ -12,6 +12,9 @@ export const playerProjection = (player: Player): number => (player.selectionPct
 
 export const playerPoints = (player: Player): number => player.points ?? 0;
 
+/** Whether the match's points have been published. */
+export const hasPoints = (squad: Squad): boolean => squad.players.some((player) => player.points !== null);
+
 export const multiplierOf = (id: string, { captainId, vcId }: Lineup): number =>
   id === captainId ? CAPTAIN_MULTIPLIER : id === vcId ? VC_MULTIPLIER : 1;
 
