@@ -1,0 +1,2 @@
+export * from './staffDesk';
+export * from './staffEditors';

@@ -1,0 +1,3 @@
+export * from './planImport';
+export * from './spelling';
+export * from './xi';
