@@ -1,3 +1,12 @@
+export { FIELD_NAMES, detectLayout, layoutProblems, type Field, type Fields, type Layout } from './layout';
+export { openSheets, sheetFromText } from './openSheets';
 export * from './planImport';
-export * from './spelling';
+export * from './primeFaults';
+export * from './readPoints';
+export * from './readSquad';
+export * from './readTeams';
+export { selectionEstimator } from './selection';
+export { MAX_FILE_MB, SheetError, checkFileSize, columnLetter, isEmptyRow, type Sheet } from './sheet';
+export { quoted, sameName } from './spelling';
+export { numberIn } from './values';
 export * from './xi';

@@ -1,5 +1,6 @@
 import { fixtureName, isLocked, type Match } from '@elevenfold/core';
 import { fixtureInputSchema, type FixtureInput } from '@elevenfold/core/api/staff';
+import { sameName } from '@elevenfold/core/sheets';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { only } from '../database/connect';
 import { toMatch } from '../matches/squads';
@@ -16,6 +17,19 @@ export const createFixture = (outer: Desk, input: FixtureInput): Promise<Match> 
     await record(desk, 'Created the fixture', { matchId: match.id });
     return match;
   });
+
+/** The id of a standing fixture between the same sides at the same time. Creating another would be a slip. */
+export async function findTwin({ db }: Desk, { teamA, teamB, startsAt }: FixtureInput): Promise<string | undefined> {
+  const rows = await db
+    .select()
+    .from(matches)
+    .where(eq(matches.startsAt, new Date(startsAt)));
+  return rows.find(
+    (row) =>
+      row.outcome !== 'abandoned' &&
+      [teamA, teamB].every((side) => sameName(side, row.teamA) || sameName(side, row.teamB)),
+  )?.id;
+}
 
 /** Players follow their side to its new name. A side that only changed places keeps its players. */
 async function renameSides({ db }: Desk, match: Match, next: FixtureInput): Promise<void> {

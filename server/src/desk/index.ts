@@ -1,5 +1,5 @@
 export { inTransaction, type Desk } from './change';
-export { createFixture, updateFixture } from './fixtures';
+export { createFixture, findTwin, updateFixture } from './fixtures';
 export { announceXI } from './lineups';
 export { abandonMatch, completeMatch } from './outcomes';
 export { editSquad, importSquad } from './squads';
