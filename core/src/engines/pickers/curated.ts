@@ -1,0 +1,29 @@
+import { CAPTAIN_MULTIPLIER, VC_MULTIPLIER, playerProjection } from '../../rules/scoring';
+import { createDealer } from '../random';
+import { sumSeats } from '../space/seats';
+import { stage } from '../work';
+import { collect, fromDraws } from './picker';
+
+const CANDIDATES_PER_TEAM = 10;
+const TOP_PERCENT = 30;
+
+/** Draws ten candidates for each team wanted, and picks at random among those that project best. */
+export const curated = fromDraws(function* ({ plan, space, taken, random }, draw) {
+  const candidates = yield* stage(0, 0.9, collect(draw, CANDIDATES_PER_TEAM * plan.count, taken));
+  const count = Math.min(plan.count, candidates.length);
+  const shortlistSize = Math.max(count, Math.floor((candidates.length * TOP_PERCENT) / 100));
+
+  const times = (factor: number) => space.roster.entrants.map(({ player }) => playerProjection(player) * factor);
+  const worths = { member: times(1), captain: times(CAPTAIN_MULTIPLIER - 1), vice: times(VC_MULTIPLIER - 1) };
+  const projections = candidates.map((entry) => sumSeats(worths, entry));
+  yield 0.95;
+
+  // A typed array sorts natively, many times faster than teams sort by a comparator.
+  const cutoff = new Float64Array(projections).sort()[candidates.length - shortlistSize]!;
+  const shortlist = [
+    ...candidates.filter((_, index) => projections[index]! > cutoff),
+    ...candidates.filter((_, index) => projections[index] === cutoff),
+  ];
+  const deal = createDealer(shortlistSize, random);
+  return { entries: Array.from({ length: count }, () => shortlist[deal()!]!) };
+});

@@ -1,0 +1,69 @@
+import { clamp } from '../numbers';
+import type { Random } from '../random';
+import { zerosBySeat, type BySeat } from '../space/seats';
+import { quotasOf, type Quota, type Share } from './quotas';
+
+/** What an engine wants of a team, where bands and weights leave it free. */
+export interface Taste {
+  /** How much it wants a player in the last of `teams` teams, when `held` of the others have him. */
+  appeal: (place: number, held: number, teams: number) => number;
+  /** How much more it wants each player as vice-captain. */
+  viceAppeals?: readonly number[];
+  /** The range of the chance that is added to every appeal. */
+  whim: number;
+  /** The cost of each player above eight shared with another team. */
+  overlapPenalty: number;
+}
+
+/** A quota that bids for its player. Its weight grows for as long as it is missed. */
+export interface Bid extends Quota {
+  weight: number;
+}
+
+const BAND_WEIGHT = 6;
+const LEADER_WEIGHT = 2;
+/** A captaincy's bid stops growing at this many teams, so where it conflicts with a band, the band wins. */
+const MAX_LEADER_GAP = 6;
+
+export const bidsOf = (shares: readonly Share[], teams: number): Bid[] =>
+  quotasOf(shares, teams).map(({ seat, place, min, max, fewest, most }) => ({
+    seat,
+    place,
+    min,
+    max,
+    // A band that holds no whole number of teams settles for the number on either side.
+    fewest: Math.min(fewest, most),
+    most: Math.max(fewest, most),
+    weight: seat === 'member' ? BAND_WEIGHT : LEADER_WEIGHT,
+  }));
+
+/** Prices each player in each seat for the last of `teams` teams, by when `part` of every bid is due. */
+export type Pricer = (bids: readonly Bid[], teams: number, part: number) => BySeat;
+
+const WHIMS = 4096;
+
+export function createPricer({ appeal, viceAppeals, whim }: Taste, held: BySeat, random: Random): Pricer {
+  const players = held.member.length;
+  const prices = zerosBySeat(players);
+  const { member, captain, vice } = prices;
+  // Reading a stretch of ready-made chance costs far less than drawing it afresh for every team.
+  const whims = Array.from({ length: WHIMS + 2 * players }, () => (random() - 0.5) * whim);
+
+  return (bids, teams, part) => {
+    let next = Math.floor(random() * WHIMS);
+    for (let place = 0; place < players; place++) {
+      member[place] = appeal(place, held.member[place]!, teams) + whims[next++]!;
+      captain[place] = whims[next++]! / 8;
+      vice[place] = (viceAppeals ? viceAppeals[place]! : 0) - captain[place]!;
+    }
+    for (let index = 0; index < bids.length; index++) {
+      const { seat, place, fewest, most, weight } = bids[index]!;
+      const others = held[seat][place]!;
+      const short = fewest * part - others;
+      const over = others + 1 - most * part;
+      const gap = (short > 0 ? short : 0) - (over > 0 ? over : 0);
+      prices[seat][place]! += weight * (seat === 'member' ? gap : clamp(gap, -MAX_LEADER_GAP, MAX_LEADER_GAP));
+    }
+    return prices;
+  };
+}
