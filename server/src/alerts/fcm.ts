@@ -13,6 +13,7 @@ export const fcmSettings = z.object({
 });
 
 const SECONDS_OVER_QUOTA = 60;
+const LONGEST_TTL_SECONDS = 28 * 86_400;
 
 const failureSchema = z.object({
   error: z.object({ status: z.string(), details: z.array(z.object({ errorCode: z.string().optional() })).default([]) }),
@@ -31,7 +32,7 @@ export function createFcmSender({ FCM_KEY_FILE: account, FCM_URL }: z.infer<type
           data: { matchId },
           android: {
             priority: 'HIGH',
-            ttl: `${Math.max(0, dayjs(expiresAt).diff(dayjs(), 'second'))}s`,
+            ttl: `${Math.min(Math.max(0, dayjs(expiresAt).diff(dayjs(), 'second')), LONGEST_TTL_SECONDS)}s`,
             notification: { channel_id: ALERT_CHANNEL, tag: matchId },
           },
         },
