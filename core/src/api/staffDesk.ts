@@ -36,7 +36,7 @@ export type PlayerChange = z.infer<typeof playerChangeSchema>;
 
 export const squadEditSchema = z.object({
   changed: z.array(playerChangeSchema).max(MAX_SQUAD),
-  added: z.array(playerFields).max(MAX_SQUAD),
+  added: z.array(squadRowSchema.omit({ inXI: true, substitute: true })).max(MAX_SQUAD),
 });
 export type SquadEdit = z.infer<typeof squadEditSchema>;
 

@@ -1,7 +1,7 @@
 export { FIELD_NAMES, detectLayout, layoutProblems, type Field, type Fields, type Layout } from './layout';
 export { openSheets, sheetFromText } from './openSheets';
 export * from './planImport';
-export * from './primeFaults';
+export * from './primeRules';
 export * from './readPoints';
 export * from './readSquad';
 export * from './readTeams';

@@ -2,7 +2,7 @@ import { MAX_PRIME_TEAMS, primeNoteSchema, type NewPrimeTeam } from '../api/staf
 import { nameOf } from '../rules/names';
 import type { Squad } from '../rules/squad';
 import { isWorkbook, openSheets, sheetFromText, textOf } from './openSheets';
-import { primeFaults } from './primeFaults';
+import { primeFaults } from './primeRules';
 import { checkFileSize, isEmptyRow, tidy, type Sheet } from './sheet';
 import { keyOf, quoted } from './spelling';
 

@@ -7,7 +7,7 @@ import {
   type PrimeDesk,
   type Publication,
 } from '@elevenfold/core/api/staff';
-import { primeFaults } from '@elevenfold/core/sheets';
+import { newTeamsAmong, primeFaults } from '@elevenfold/core/sheets';
 import { eq, inArray } from 'drizzle-orm';
 import { notFound } from '../http/refusal';
 import { primeTeams } from '../prime/tables';
@@ -53,11 +53,11 @@ function requireFit(desk: Desk, squad: Squad<Match>, lineups: Lineup[], among: L
 export const addPrimeTeams = (outer: Desk, matchId: string, offered: NewPrimeTeam[]): Promise<PrimeDesk> =>
   changePrime(outer, matchId, async (desk, squad, teams) => {
     requireFit(desk, squad, offered);
-    const known = new Set(teams.map(lineupKey));
-    const fresh = offered.filter((team) => !known.has(lineupKey(team)) && known.add(lineupKey(team)));
+    const fresh = newTeamsAmong(offered, teams);
+    const total = teams.length + fresh.length;
     if (fresh.length === 0) return [];
-    if (known.size > MAX_PRIME_TEAMS)
-      throw refuse(`A match has at most ${MAX_PRIME_TEAMS} Prime teams. This would make ${known.size}.`);
+    if (total > MAX_PRIME_TEAMS)
+      throw refuse(`A match has at most ${MAX_PRIME_TEAMS} Prime teams. This would make ${total}.`);
     await desk.db.insert(primeTeams).values(fresh.map((team) => ({ ...team, matchId })));
     return [`Added ${counted(fresh.length, 'Prime team')}`];
   });

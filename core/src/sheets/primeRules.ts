@@ -1,5 +1,6 @@
 import type { Lineup } from '../records/team';
 import { checkLineup } from '../rules/checkLineup';
+import { lineupKey } from '../rules/lineup';
 import { nameOf } from '../rules/names';
 import { isNotPlaying, type Squad } from '../rules/squad';
 import { listOf } from '../rules/words';
@@ -13,4 +14,10 @@ export function primeFaults(lineup: Lineup, squad: Squad): string[] {
     ...checkLineup(lineup, squad).map((fault) => fault.message),
     ...(absent.length > 0 ? [`${listOf(absent)} ${absent.length > 1 ? 'are' : 'is'} not playing`] : []),
   ];
+}
+
+/** The offered teams, without those that are held already or offered twice. */
+export function newTeamsAmong<Team extends Lineup>(offered: readonly Team[], held: readonly Lineup[]): Team[] {
+  const known = new Set(held.map(lineupKey));
+  return offered.filter((team) => !known.has(lineupKey(team)) && known.add(lineupKey(team)));
 }
