@@ -23,7 +23,7 @@ export const PlayerList = ({
 );
 
 export const PlayerName = ({ name, details }: { name: string; details: (string | false | undefined)[] }) => (
-  <span className="player-name">
+  <span className="caption">
     <b>{name}</b> <span className="detail">{details.filter(Boolean).join(' · ')}</span>
   </span>
 );

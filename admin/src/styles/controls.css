@@ -63,7 +63,8 @@ input[readonly] {
 }
 
 [aria-invalid='true'] {
-  box-shadow: 0 0 0 2px var(--bad);
+  outline-color: var(--bad);
+  box-shadow: 0 0 0 1px var(--bad);
 }
 
 .field {

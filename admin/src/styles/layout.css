@@ -164,17 +164,18 @@
 
 .toast {
   position: fixed;
-  inset: 6px 16px auto;
+  inset: 4px 8px auto;
   z-index: 3;
-  display: grid;
-  justify-content: center;
+  max-width: 420px;
+  margin: auto;
+  text-align: center;
   pointer-events: none;
 }
 
 .toast p {
   padding: 10px 18px;
   border: 1px solid var(--good);
-  border-radius: 20px;
+  border-radius: 14px;
   background: var(--good-tint);
   box-shadow: 0 4px 16px var(--shade);
   color: var(--good);
@@ -208,6 +209,10 @@
   .masthead a {
     flex: none;
     padding: 0 20px;
+  }
+
+  .toast {
+    top: 72px;
   }
 
   .action-bar > p {

@@ -25,14 +25,14 @@
   padding-block: 12px;
 }
 
-.player-name {
+.caption {
   display: grid;
   flex: 1;
   padding: 2px 0;
   line-height: 1.3;
 }
 
-.player-name b {
+.caption b {
   font-size: 0.9375rem;
   font-weight: 600;
 }

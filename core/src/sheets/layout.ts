@@ -29,7 +29,7 @@ const plainHeading = vocabulary<Field>({
   selectionPct: `selection, selection percent, selection percentage, selection pct, selection rate, selected by, sel,
     sel by, sel pct, sel percent, selected percent, selected by percent, percent selected, ownership, picked by`,
   xi: `xi, in xi, playing, is playing, playing xi, in playing xi, playing 11, starting xi, playing status, lineup status,
-    xi status, announced`,
+    xi status, announced, in lineup, in 11, is starting`,
   points: 'points, point, pts, match points, fantasy points, final points, player points, fpts',
 });
 
@@ -39,7 +39,7 @@ const looseHeading = vocabulary<Field>({
   realTeam: 'squad, club, country, franchise',
   role: 'type, category, position, pos',
   credits: 'cost, price, value, salary',
-  selectionPct: '%, selected, percent, percentage, pct, owned, popularity',
+  selectionPct: '%, selected, percent, percentage, pct, own, owned, picked, popularity',
   xi: 'status, lineup, starting, starter',
   points: 'total points, total, score, fp',
 });
@@ -102,7 +102,13 @@ export function layoutProblems({ rows }: Sheet, { headerRow, columns }: Layout, 
 /** A row below the header. A field without a column is empty. */
 export type Entry = Record<Field, string> & { row: number; cells: string[] };
 
-const isSummary = vocabulary({ summary: 'total, totals, grand total, subtotal, sum, average' });
+const summaryWord = vocabulary({ summary: 'total, totals, grand total, subtotal, sum, average' });
+
+/** A side may be called SUM, so a summary row has no other words. */
+function isSummary(cells: readonly string[]): boolean {
+  const words = cells.filter((cell) => /\p{L}/u.test(cell));
+  return words.length > 0 && words.every(summaryWord);
+}
 
 /** The rows below the header, without empty ones, totals and repeats of the header. */
 export function entriesOf({ rows }: Sheet, { headerRow, columns }: Layout): { entries: Entry[]; problems: string[] } {
@@ -114,7 +120,7 @@ export function entriesOf({ rows }: Sheet, { headerRow, columns }: Layout): { en
   for (const [index, cells] of rows.entries()) {
     const row = index + 1;
     if (row <= headerRow || isEmptyRow(cells)) continue;
-    if (keyOf(cells.join()) === headerKey || isSummary(cells.find(Boolean) ?? '')) continue;
+    if (keyOf(cells.join()) === headerKey || isSummary(cells)) continue;
     if (spansColumns && !isEmptyRow(cells.slice(header.length))) {
       problems.push(`Row ${row} has more cells than the header. Put quotes around a value that holds the separator.`);
       continue;

@@ -8,13 +8,15 @@ export const keyOf = (text: string): string =>
 
 export const sameName = (a: string, b: string): boolean => keyOf(a) === keyOf(b);
 
+const LONGEST_SPELLING = 80;
+
 /** Turns each meaning's spellings, separated by commas, into a look-up that ignores case and punctuation. */
 export function vocabulary<Meaning extends string>(
   spellings: Record<Meaning, string>,
 ): (text: string) => Meaning | undefined {
   const meanings = new Map<string, Meaning>();
   for (const meaning in spellings) for (const word of spellings[meaning].split(',')) meanings.set(keyOf(word), meaning);
-  return (text) => meanings.get(keyOf(text));
+  return (text) => (text.length > LONGEST_SPELLING ? undefined : meanings.get(keyOf(text)));
 }
 
 /** Someone's text inside a message, cut short if it is long. */

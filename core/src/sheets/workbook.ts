@@ -1,6 +1,7 @@
 import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
-import { MAX_UNPACKED_MB, SheetError, checkGridSize, exceeds, tidy, type Sheet } from './sheet';
+import { counted } from '../rules/words';
+import { MAX_COLUMNS, MAX_ROWS, MAX_UNPACKED_MB, SheetError, checkGridSize, exceeds, tidy, type Sheet } from './sheet';
 
 /** Sizes are added up before anything is unpacked, and no part is unpacked past the size that it declares. */
 function unpack(bytes: Uint8Array): Unzipped {
@@ -19,10 +20,24 @@ function unpack(bytes: Uint8Array): Unzipped {
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
 const columnNumber = (letters: string) => [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 
-/** The reader fills the whole rectangle, so one far-off cell in a tiny file would take gigabytes. */
-function checkExtent(part: Uint8Array): void {
-  for (const [, letters = '', row] of strFromU8(part).matchAll(FILLED_CELL))
-    checkGridSize(Number(row), columnNumber(letters));
+const MAX_CELLS = 2 * MAX_ROWS * MAX_COLUMNS;
+
+/** The reader fills each sheet's whole rectangle, so a few far-off cells in a tiny file would take gigabytes. */
+function checkExtent(parts: Unzipped): void {
+  let cells = 0;
+  for (const part of Object.values(parts)) {
+    let [rows, columns] = [0, 0];
+    for (const [, letters = '', row] of strFromU8(part).matchAll(FILLED_CELL)) {
+      rows = Math.max(rows, Number(row));
+      columns = Math.max(columns, columnNumber(letters));
+      checkGridSize(rows, columns);
+    }
+    cells += rows * columns;
+    if (cells > MAX_CELLS)
+      throw new SheetError(
+        `This workbook spans more than ${counted(MAX_CELLS, 'cell')}. Save only this match's sheet.`,
+      );
+  }
 }
 
 function cellText(value: unknown): string {
@@ -35,7 +50,7 @@ function cellText(value: unknown): string {
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
     const parts = unpack(bytes);
-    Object.values(parts).forEach(checkExtent);
+    checkExtent(parts);
     // Given compressed parts, the reader would start workers, which the staff site's security policy forbids.
     const sheets = await readXlsxFile(zipSync(parts, { level: 0 }).buffer);
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(cellText)) }));
