@@ -1,3 +1,4 @@
+export * from './collections';
 export * from './records/common';
 export * from './records/match';
 export * from './records/strategy';

@@ -1,3 +1,5 @@
+import { sortedBy } from '../collections';
+
 /** "B12" is the twelfth team that device B made for the match. */
 export function parseLabel(label: string): { device: string; counter: number } {
   const digits = label.search(/\d/);
@@ -5,13 +7,10 @@ export function parseLabel(label: string): { device: string; counter: number } {
 }
 
 /** A number that sorts labels as people expect: 2, 10, B1, B2. */
-export function labelOrder(label: string): number {
+function labelOrder(label: string): number {
   const { device, counter } = parseLabel(label);
   return parseInt(`0${device}`, 36) * 1e7 + counter;
 }
 
 export const sortByLabel = <T extends { label: string }>(teams: readonly T[]): T[] =>
-  teams
-    .map((team) => ({ team, order: labelOrder(team.label) }))
-    .sort((a, b) => a.order - b.order)
-    .map(({ team }) => team);
+  sortedBy(teams, ({ label }) => labelOrder(label));

@@ -4,9 +4,12 @@ import type { Team } from '../records/team';
 
 type Timed = Pick<Match, 'status' | 'startsAt'>;
 
+export const isFinished = ({ status }: Pick<Match, 'status'>): boolean =>
+  status === 'completed' || status === 'abandoned';
+
 /** Only staff end a match. Upcoming and Live follow the clock, so moving `startsAt` reopens it. */
 export function statusAt({ status, startsAt }: Timed, now: number): MatchStatus {
-  if (status === 'completed' || status === 'abandoned') return status;
+  if (isFinished({ status })) return status;
   return dayjs(startsAt).isAfter(now) ? 'upcoming' : 'live';
 }
 

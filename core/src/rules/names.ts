@@ -1,3 +1,4 @@
+import { obtain } from '../collections';
 import type { Player } from '../records/match';
 import { playerOf, type Squad } from './squad';
 
@@ -34,11 +35,8 @@ function shortName(player: Player, players: readonly Player[]): string {
 function remembered(derive: (player: Player, players: readonly Player[]) => string) {
   const known = new WeakMap<Squad, Map<string, string>>();
   return (id: string, squad: Squad): string => {
-    let names = known.get(squad);
-    if (!names) known.set(squad, (names = new Map<string, string>()));
-    let name = names.get(id);
-    if (!name) names.set(id, (name = derive(playerOf(id, squad), squad.players)));
-    return name;
+    const names = obtain(known, squad, () => new Map<string, string>());
+    return obtain(names, id, () => derive(playerOf(id, squad), squad.players));
   };
 }
 

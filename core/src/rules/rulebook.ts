@@ -1,22 +1,20 @@
+import { obtain } from '../collections';
 import type { Strategy } from '../records/strategy';
 import type { Team } from '../records/team';
 import { BASE_RULES, relax, rulesOf, type TeamRules } from './teamRules';
 
-export type Rulebook = (team: Pick<Team, 'strategyId' | 'relaxed'>) => TeamRules;
+const known = new WeakMap<Strategy, Map<string, TeamRules>>();
 
 /**
- * Finds the rules that bind a team: its batch's, less any it waived, or the base limits when it has no batch.
- * Teams under the same rules get the same object.
+ * The rules that bind a team: its batch's, less any it waived, or the base limits when it has no batch. Teams under
+ * the same rules get the same object.
  */
-export function rulebookOf(strategies: readonly Strategy[]): Rulebook {
-  const known = new Map<string, TeamRules>();
-  return ({ strategyId, relaxed }) => {
-    const key = `${strategyId}/${relaxed.join()}`;
-    let rules = known.get(key);
-    if (!rules) {
-      const strategy = strategies.find(({ id }) => id === strategyId);
-      known.set(key, (rules = strategy ? relax(rulesOf(strategy), relaxed) : BASE_RULES));
-    }
-    return rules;
-  };
+export function rulesForTeam(
+  { strategyId, relaxed }: Pick<Team, 'strategyId' | 'relaxed'>,
+  strategies: readonly Strategy[],
+): TeamRules {
+  const strategy = strategies.find(({ id }) => id === strategyId);
+  if (!strategy) return BASE_RULES;
+  const variants = obtain(known, strategy, () => new Map<string, TeamRules>());
+  return obtain(variants, relaxed.join(), () => relax(rulesOf(strategy), relaxed));
 }

@@ -78,3 +78,11 @@ export const defaultPlan = ({ players, match }: Squad): Plan => ({
   engine: 'balanced',
   count: 20,
 });
+
+export const namesOnlyPlayersOf = (plan: Plan, squad: Squad): boolean =>
+  [
+    ...plan.poolIds,
+    ...plan.fixedIds,
+    ...[...plan.captainWeights, ...plan.vcWeights, ...plan.selBands].map(({ playerId }) => playerId),
+    ...plan.groupRules.flatMap((rule) => ('playerIds' in rule ? rule.playerIds : [rule.captainId, rule.playerId])),
+  ].every((id) => squad.byId.has(id));

@@ -1,6 +1,7 @@
 import type { Match } from '../records/match';
 import { malformation } from '../rules/checkLineup';
 import type { Squad } from '../rules/squad';
+import { namesOnlyPlayersOf } from '../rules/teamRules';
 import { counted } from '../rules/words';
 import { ACCOUNT_SCOPE, keyOf, scopeOf, type Change, type RecordKind } from './changes';
 import { clampTimes } from './clamp';
@@ -40,15 +41,8 @@ function whyMalformed(change: Change, held: Kept | undefined, squad: Squad | und
     const exported = change.record.exportMark?.lineup;
     return malformation(change.record, squad) ?? (exported ? malformation(exported, squad) : null);
   }
-  if (change.kind !== 'strategy') return null;
-  const { poolIds, fixedIds, captainWeights, vcWeights, selBands, groupRules } = change.record;
-  const named = [
-    ...poolIds,
-    ...fixedIds,
-    ...[...captainWeights, ...vcWeights, ...selBands].map(({ playerId }) => playerId),
-    ...groupRules.flatMap((rule) => ('playerIds' in rule ? rule.playerIds : [rule.captainId, rule.playerId])),
-  ];
-  return named.every((id) => squad.byId.has(id)) ? null : 'A player is not in this match';
+  const known = change.kind !== 'strategy' || namesOnlyPlayersOf(change.record, squad);
+  return known ? null : 'A player is not in this match';
 }
 
 /** Decides one incoming record. `changed` is false when the server already had it, or something later. */
