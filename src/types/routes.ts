@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = {
   Matches: undefined;
@@ -33,9 +33,9 @@ export type StackRoutes = {
   SignIn: undefined;
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   Match: OfMatch;
-  Strategy: OfMatch;
-  /** `notices` are what the Generate that opened the list has to say about its batch. */
-  Teams: OfMatch & TeamFilter & { notices?: string[] };
+  Strategy: OfMatch & { quickStart?: boolean };
+  Teams: OfMatch & TeamFilter;
+  Changes: OfMatch;
   TeamEditor: OfMatch & { teamId: string };
   Repair: OfMatch;
   BulkChange: OfTeams & { mode: 'swap' | 'share'; playerId?: string };
@@ -49,6 +49,8 @@ export type StackRoutes = {
   Support: undefined;
   DeleteAccount: undefined;
 };
+
+export type Navigation = NativeStackNavigationProp<StackRoutes>;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

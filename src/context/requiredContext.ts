@@ -1,0 +1,12 @@
+import { createContext, useContext } from 'react';
+
+/** A context with no default, and the hook that reads it. */
+export function requiredContext<T>(name: string) {
+  const Context = createContext<T | null>(null);
+  function useValue(): T {
+    const value = useContext(Context);
+    if (value === null) throw new Error(`There is no ${name} here`);
+    return value;
+  }
+  return [Context, useValue] as const;
+}

@@ -1,0 +1,86 @@
+import { defaultPlan, namesOnlyPlayersOf, planSchema, type Plan } from '@elevenfold/core';
+import { validatePlan } from '@elevenfold/core/engines';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
+import { LockedNotice } from '../components/MatchNotices';
+import { Page } from '../components/Screen';
+import { useNote, type Note } from '../hooks/useNote';
+import { useToast } from '../hooks/useToast';
+import { BuilderFooter } from './strategy/BuilderFooter';
+import { QuickStartSheet } from './strategy/QuickStartSheet';
+import { StepBar } from './strategy/StepBar';
+import { STEP_BODIES } from './strategy/stepBodies';
+import { STEPS, stepOf, type Step } from './strategy/steps';
+import { useGenerate } from './strategy/useGenerate';
+
+const draftSchema = z.object({ plan: planSchema, step: z.enum(STEPS) });
+
+function Builder({
+  data,
+  route,
+  draft: { kept, keep },
+}: MatchProps<'Strategy'> & { draft: Note<z.infer<typeof draftSchema>> }) {
+  const { match, squad } = data;
+  const { toast } = useToast();
+  const { control, setValue, reset, handleSubmit } = useForm({
+    resolver: zodResolver(planSchema),
+    defaultValues: kept && namesOnlyPlayersOf(kept.plan, squad) ? kept.plan : defaultPlan(squad),
+  });
+  const plan = useWatch({ control }) as Plan;
+  const [step, setStep] = useState<Step>(kept?.step ?? 'pool');
+  const [choosingStart, setChoosingStart] = useState(Boolean(route.params.quickStart));
+  const [replacing, setReplacing] = useState(false);
+  const generation = useGenerate(data);
+  const problems = useMemo(() => validatePlan(plan, squad), [plan, squad]);
+  const blocking = problems.find((problem) => stepOf(problem) === step);
+
+  useEffect(() => keep({ plan, step }), [keep, plan, step]);
+
+  function change(choices: Partial<Plan>): void {
+    for (const name of Object.keys(choices) as (keyof Plan)[]) setValue(name, choices[name]);
+  }
+
+  function startFrom(name: string, start: Plan): void {
+    reset(start);
+    setStep(start.captainWeights.length > 0 ? 'engine' : 'pool');
+    setChoosingStart(false);
+    if (plan.captainWeights.length > 0) toast(`Now using “${name}”`, () => reset(plan));
+  }
+
+  const Body = STEP_BODIES[step];
+  const generate = () => void handleSubmit((valid) => generation.start(valid, replacing))();
+  return (
+    <MatchFrame
+      title="New strategy"
+      match={match}
+      action={{ icon: 'flash-outline', label: 'Quick start', onPress: () => setChoosingStart(true) }}
+      footer={
+        <BuilderFooter
+          {...{ plan, squad, step, problems, blocking, generation }}
+          onStep={setStep}
+          onGenerate={generate}
+        />
+      }
+    >
+      <StepBar step={step} blocked={blocking !== undefined} onStep={setStep} />
+      <Body {...{ data, plan, change, replacing, setReplacing }} onStep={setStep} />
+      {choosingStart && (
+        <QuickStartSheet plan={plan} squad={squad} onChoose={startFrom} onClose={() => setChoosingStart(false)} />
+      )}
+    </MatchFrame>
+  );
+}
+
+export const StrategyScreen = withMatch(function Strategy(props: MatchProps<'Strategy'>) {
+  const { match, locked } = props.data;
+  const draft = useNote(match.id, 'draft', draftSchema);
+  if (draft && !locked) return <Builder {...props} draft={draft} />;
+  return (
+    <MatchFrame title="New strategy" match={match}>
+      <Page>{locked && <LockedNotice />}</Page>
+    </MatchFrame>
+  );
+});
