@@ -1,0 +1,4 @@
+import { startStandIn } from '../standin/server';
+import { launch } from './launch';
+
+await launch(startStandIn);
