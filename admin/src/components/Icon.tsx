@@ -2,6 +2,7 @@ const PATHS = {
   back: 'M15 5l-7 7 7 7',
   plus: 'M12 5v14M5 12h14',
   cross: 'M6 6l12 12M18 6L6 18',
+  swap: 'M4 8h16l-4-4M20 16H4l4 4',
   undo: 'M9 14L4 9l5-5M4 9h10a6 6 0 010 12h-3',
   upload: 'M12 16V4M7 9l5-5 5 5M4 16v4h16v-4',
   calendar: 'M4 6h16v14H4zM4 10h16M8 3v4M16 3v4',
@@ -17,4 +18,10 @@ export const Icon = ({ name }: { name: IconName }) => (
   <svg className="icon" viewBox="0 0 24 24" aria-hidden>
     <path d={PATHS[name]} />
   </svg>
+);
+
+export const IconButton = ({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) => (
+  <button type="button" className="icon-button" title={label} aria-label={label} onClick={onPress}>
+    <Icon name={icon} />
+  </button>
 );

@@ -21,9 +21,10 @@ export const stageOf = ({ status }: Match) => (status === 'upcoming' || status =
 
 export const MatchHeading = ({ match, back }: { match: Match; back: string }) => (
   <div>
-    <PageHeading title={fixtureName(match)} back={back}>
+    <PageHeading title={fixtureName(match)} back={back} />
+    <div className="row">
       <StatusBadge match={match} />
-    </PageHeading>
-    <MatchDetails match={match} />
+      <MatchDetails match={match} />
+    </div>
   </div>
 );

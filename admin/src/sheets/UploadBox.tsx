@@ -1,7 +1,7 @@
 import { MAX_FILE_MB } from '@elevenfold/core/sheets';
 import type { ReactNode } from 'react';
 import { Field } from '../components/Field';
-import { Icon } from '../components/Icon';
+import { Icon, IconButton } from '../components/Icon';
 import { Failure } from '../components/Notice';
 import type { Upload } from './useUpload';
 
@@ -36,11 +36,7 @@ export const UploadBox = <Content,>({ upload, title, hint, pasteLabel, example, 
       <p role="status" className="grow detail">
         {upload.reading ? 'Reading…' : upload.fileName}
       </p>
-      {upload.fileName && (
-        <button type="button" className="icon-button" aria-label="Remove the file" onClick={upload.dropFile}>
-          <Icon name="cross" />
-        </button>
-      )}
+      {upload.fileName && <IconButton icon="cross" label="Remove the file" onPress={upload.dropFile} />}
     </div>
     {!upload.fileName && (
       <Field label={pasteLabel}>

@@ -63,7 +63,6 @@ input[readonly] {
 }
 
 [aria-invalid='true'] {
-  outline-color: var(--bad);
   box-shadow: 0 0 0 1px var(--bad);
 }
 

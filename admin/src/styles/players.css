@@ -44,7 +44,7 @@ input.points {
 
 .players .cells {
   display: grid;
-  grid-template-columns: 1fr 5rem 3.75rem 1.375rem 44px;
+  grid-template-columns: 1fr 1fr 5.5rem;
   align-items: center;
   gap: 0 6px;
   padding: 2px 8px 10px;
@@ -61,7 +61,7 @@ input.points {
 }
 
 .cells .name {
-  grid-area: 1 / 1 / 2 / 5;
+  grid-area: 1 / 1 / 2 / -2;
 }
 
 .cells .name input {
@@ -78,16 +78,13 @@ input.points {
   text-decoration: line-through;
 }
 
-.cells .selection {
-  grid-column: span 2;
-}
-
 .cells .end {
+  display: flex;
   grid-area: 1 / -2;
   justify-self: center;
 }
 
-.cells .error {
+.cells > p {
   grid-column: 1 / -1;
   padding: 4px 6px 0;
 }
@@ -109,11 +106,11 @@ input.points {
 
 @container (min-width: 540px) {
   .players .cells {
-    grid-template-columns: 1fr 6rem 5rem 3.75rem 4.75rem 44px;
+    grid-template-columns: 1fr 5rem 4.25rem 5rem 5.5rem;
     padding-block: 4px;
   }
 
-  .cells :is(.name, .selection) {
+  .cells .name {
     grid-area: auto;
   }
 }

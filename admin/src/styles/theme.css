@@ -83,7 +83,7 @@ h2 {
 }
 
 h1 {
-  font-size: 1.375rem;
+  font-size: clamp(1.1875rem, 5vw, 1.5rem);
   font-weight: 800;
 }
 

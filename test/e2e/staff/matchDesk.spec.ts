@@ -107,6 +107,7 @@ test('cells are edited in place, and a wrong one is named', async ({ page, backe
   await cell('Credits of Player 0').fill('8.2');
   await cell('Name of Player 2').fill('<b>Rao</b>');
   await cell('Role of Player 2').selectOption('AR');
+  await button(page, 'Move Player 2 to South').click();
   await button(page, 'Withdraw Player 22').click();
   await button(page.getByRole('region', { name: 'South' }), 'Add a player').click();
   await page.keyboard.type('Late Call');
@@ -121,7 +122,7 @@ test('cells are edited in place, and a wrong one is named', async ({ page, backe
   const { players } = await published(backend, match.id);
   expect([0, 2, 22, 30].map((slot) => players[slot])).toMatchObject([
     { credits: 8.5 },
-    { name: '<b>Rao</b>', role: 'AR' },
+    { name: '<b>Rao</b>', role: 'AR', realTeam: 'South' },
     { withdrawn: true },
     { name: 'Late Call', realTeam: 'South', credits: 6, selectionEstimated: true },
   ]);

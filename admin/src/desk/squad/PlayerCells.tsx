@@ -1,5 +1,5 @@
 import { ROLES, type Match, type Player } from '@elevenfold/core';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/Icon';
 import type { CellErrors, Cells } from './cells';
 
 interface Props {
@@ -16,8 +16,10 @@ interface Props {
 
 export function PlayerCells({ match, player, label, cells, errors = {}, onChange, onRemove }: Props) {
   const frozen = player && match.status !== 'upcoming';
+  const moved = player && cells.realTeam !== player.realTeam;
+  const otherSide = cells.realTeam === match.teamB ? match.teamA : match.teamB;
   const removal = !player ? 'Remove' : cells.withdrawn ? 'Bring back' : 'Withdraw';
-  const cell = (field: Exclude<keyof Cells, 'withdrawn'>, heading: string) => ({
+  const cell = (field: Exclude<keyof Cells, 'withdrawn' | 'realTeam'>, heading: string) => ({
     'aria-label': `${heading} of ${label}`,
     'aria-invalid': field in errors,
     value: cells[field],
@@ -30,10 +32,6 @@ export function PlayerCells({ match, player, label, cells, errors = {}, onChange
         <input {...cell('name', 'Name')} placeholder="Name" autoComplete="off" autoFocus={!player && !cells.name} />
         {cells.withdrawn && <span className="badge warning">Withdrawn</span>}
       </div>
-      <select {...cell('realTeam', 'Side')} disabled={frozen || player?.inXI}>
-        <option value={match.teamA}>{match.teamA}</option>
-        <option value={match.teamB}>{match.teamB}</option>
-      </select>
       <select {...cell('role', 'Role')} disabled={frozen}>
         {ROLES.map((role) => (
           <option key={role}>{role}</option>
@@ -42,26 +40,30 @@ export function PlayerCells({ match, player, label, cells, errors = {}, onChange
       <span className="unit" data-unit="cr">
         <input {...cell('credits', 'Credits')} inputMode="decimal" disabled={frozen} />
       </span>
-      <span className="unit selection" data-unit="%">
+      <span className="unit" data-unit="%">
         <input
           {...cell('selectionPct', 'Selection')}
           inputMode="decimal"
           placeholder={player?.selectionEstimated ? `≈${Math.round(player.selectionPct)}` : ''}
         />
       </span>
-      {player?.inXI ? (
-        <span className="badge good end">XI</span>
-      ) : (
-        <button
-          type="button"
-          className="icon-button end"
-          title={removal}
-          aria-label={`${removal} ${label}`}
-          onClick={onRemove}
-        >
-          <Icon name={cells.withdrawn ? 'undo' : 'cross'} />
-        </button>
-      )}
+      <div className="end">
+        {player?.inXI ? (
+          <span className="badge good">In the XI</span>
+        ) : (
+          <>
+            {(!frozen || moved) && (
+              <IconButton
+                icon="swap"
+                label={`Move ${label} to ${otherSide}`}
+                onPress={() => onChange({ realTeam: otherSide })}
+              />
+            )}
+            <IconButton icon={cells.withdrawn ? 'undo' : 'cross'} label={`${removal} ${label}`} onPress={onRemove} />
+          </>
+        )}
+      </div>
+      {moved && <p className="detail">Moves to {cells.realTeam}</p>}
       {Object.keys(errors).length > 0 && <p className="error">{Object.values(errors).join('. ')}</p>}
     </li>
   );

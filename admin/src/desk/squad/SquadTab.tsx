@@ -19,7 +19,7 @@ const NEW_PLAYER = { name: '', role: 'BAT', credits: '', selectionPct: '', withd
 function guidance({ match, players }: DeskSquad): string {
   if (players.length === 0) return 'No squads yet. One sheet can hold both sides.';
   if (match.status !== 'upcoming') return 'Credits, roles and sides froze at the lock.';
-  return `Edit any cell.${players.some((player) => player.selectionEstimated) ? ' ≈ marks an estimate from credits.' : ''}`;
+  return `Edit any cell.${players.some((player) => player.selectionEstimated) ? ' ≈ marks an estimate.' : ''}`;
 }
 
 export function SquadTab({ squad }: { squad: DeskSquad }) {
