@@ -6,7 +6,7 @@ import { ai } from './pickers/ai';
 import { balanced } from './pickers/balanced';
 import { classic } from './pickers/classic';
 import { curated } from './pickers/curated';
-import type { Picker } from './pickers/picker';
+import type { Picker } from './picking';
 import { precision } from './pickers/precision';
 import { createRandom } from './random';
 import { EntrySet, toEntry, toLineups } from './space/entry';

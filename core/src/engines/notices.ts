@@ -1,7 +1,7 @@
 import type { Plan } from '../records/strategy';
 import { counted } from '../rules/words';
 import { percent } from './numbers';
-import type { Picked } from './pickers/picker';
+import type { Picked } from './picking';
 import { quotasOf, sharesOf, usesShares } from './shares/quotas';
 import type { Entry } from './space/entry';
 import type { Roster } from './space/roster';

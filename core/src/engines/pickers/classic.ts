@@ -1,6 +1,6 @@
-import { collect, fromDraws } from './picker';
+import { byNumber, collect, drawsOf } from '../picking';
 
 /** Every valid team is as likely as any other. */
-export const classic = fromDraws(function* ({ plan, taken }, draw) {
-  return { entries: yield* collect(draw, plan.count, taken) };
+export const classic = byNumber(function* ({ plan, taken, random }, numbering) {
+  return { entries: yield* collect(drawsOf(numbering, random), plan.count, taken) };
 });

@@ -2,14 +2,14 @@ import { CAPTAIN_MULTIPLIER, VC_MULTIPLIER, playerProjection } from '../../rules
 import { createDealer } from '../random';
 import { sumSeats } from '../space/seats';
 import { stage } from '../work';
-import { collect, fromDraws } from './picker';
+import { byNumber, collect, drawsOf } from '../picking';
 
 const CANDIDATES_PER_TEAM = 10;
 const TOP_PERCENT = 30;
 
 /** Draws ten candidates for each team wanted, and picks at random among those that project best. */
-export const curated = fromDraws(function* ({ plan, space, taken, random }, draw) {
-  const candidates = yield* stage(0, 0.9, collect(draw, CANDIDATES_PER_TEAM * plan.count, taken));
+export const curated = byNumber(function* ({ plan, space, taken, random }, numbering) {
+  const candidates = yield* stage(0, 0.9, collect(drawsOf(numbering, random), CANDIDATES_PER_TEAM * plan.count, taken));
   const count = Math.min(plan.count, candidates.length);
   const shortlistSize = Math.max(count, Math.floor((candidates.length * TOP_PERCENT) / 100));
 

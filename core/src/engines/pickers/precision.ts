@@ -2,7 +2,7 @@ import { playerProjection } from '../../rules/scoring';
 import { countSpace } from '../space/counting';
 import { rankSpace, type Worth } from '../space/ranking';
 import { stage } from '../work';
-import { collect, type Picker } from './picker';
+import { collect, type Picker } from '../picking';
 
 const projected: Worth = (player, multiplier) => Math.round(playerProjection(player) * multiplier * 1e9);
 

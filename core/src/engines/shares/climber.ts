@@ -11,6 +11,8 @@ export interface Effort {
   trials: number;
   /** Swaps that break a limit, for which it may seek a second swap that makes up for them. */
   pairings: number;
+  /** Whether it also tries swaps that can pay only by lowering the overlap penalty. */
+  shedsOverlap: boolean;
 }
 
 /** Improves a team that is outside the draft, at the given prices. Each step keeps it valid, and new to the draft. */
@@ -67,7 +69,7 @@ export function createClimber(roster: Roster, { taken, crowd }: Draft): Climb {
       const { mayCaptain, mayVice } = entrants[joiner]!;
       const asCaptain = mayCaptain ? prices.captain[joiner]! - prices.captain[team.captain]! : 0;
       const asVice = mayVice ? prices.vice[joiner]! - prices.vice[team.vice]! : 0;
-      return price[joiner]! + Math.max(0, asCaptain, asVice) + penalty;
+      return price[joiner]! + Math.max(0, asCaptain, asVice) + (effort.shedsOverlap ? penalty : 0);
     }
 
     /** Offers each outsider the seat of the cheapest member that he can replace. Gives the swaps that limits barred. */

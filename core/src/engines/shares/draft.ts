@@ -30,4 +30,9 @@ export class Draft {
     addSeats(this.held, entry, -1);
     return entry;
   }
+
+  trim(size: number): void {
+    for (let position = size; position < this.entries.length; position++) this.lift(position);
+    this.entries.length = size;
+  }
 }

@@ -1,24 +1,31 @@
-import type { Job, Picked, Source } from '../pickers/picker';
+import { drawsOf, type Job, type Picked } from '../picking';
+import type { Numbering } from '../space/counting';
 import type { Entry } from '../space/entry';
 import { stage, type Work } from '../work';
-import { createClimber, type Effort } from './climber';
-import { Crowd } from './crowd';
-import { Draft } from './draft';
+import { bidsOf, type Bid } from './bids';
+import type { Effort } from './climber';
 import { interleave } from './interleave';
-import { mend, type Workshop } from './mend';
-import { bidsOf, createPricer, type Bid, type Taste } from './prices';
-import { sharesOf } from './quotas';
+import { mend } from './mend';
+import type { Taste } from './prices';
+import { quotasOf, sharesOf, type Share } from './quotas';
+import { openWorkshop, type Workshop } from './workshop';
 
-const EFFORT: Effort = { trials: 16, pairings: 2 };
+const EFFORT: Effort = { trials: 16, pairings: 2, shedsOverlap: true };
 /** After this many draws in a row that sit too near the teams chosen, the batch is taken to be full. */
 const MAX_CROWDED_DRAWS = 1000;
+const PARTS_TO_KEEP = [0.75, 0.5, 0.3];
 
 /**
  * Adds teams one by one. Each starts as a uniform draw, and climbs toward what the batch so far lacks. Tells whether
  * the minimum difference turned any draw away.
  */
-function* build({ draft, price, climb }: Workshop, draw: Source, bids: readonly Bid[], count: number): Work<boolean> {
+function* build(
+  { draft, numbering, price, climb, random }: Workshop,
+  bids: readonly Bid[],
+  count: number,
+): Work<boolean> {
   const { entries, taken, crowd } = draft;
+  const draw = drawsOf(numbering, random);
   // A draw never comes up again, so those that were climbed away from are kept for when a small space runs out.
   const passedOver: Entry[] = [];
   let crowded = false;
@@ -40,27 +47,36 @@ function* build({ draft, price, climb }: Workshop, draw: Source, bids: readonly 
   return crowded;
 }
 
-/** Plans a whole batch to a taste, so that it holds the plan's bands, captaincy weights and minimum difference. */
-export function* planBatch(
-  { plan, space, taken, random }: Job,
-  draw: Source,
-  total: number,
-  taste: Taste,
-): Work<Picked> {
-  const { roster } = space;
-  const players = roster.entrants.length;
-  const shares = sharesOf(plan, roster);
-  const draft = new Draft(players, taken, new Crowd(players, plan.minDifference, taste.overlapPenalty));
-  const workshop = {
-    draft,
-    price: createPricer(taste, draft.held, random),
-    climb: createClimber(roster, draft),
-    random,
-  };
-
-  const count = Math.min(plan.count, total);
-  const crowded = yield* stage(0, 0.75, build(workshop, draw, bidsOf(shares, count), count));
+/**
+ * A batch that the minimum difference cut short is packed so tightly that no team can move, and its last teams are
+ * leftovers that suit no band. It is short in any case, so it sheds them, if that is what lets the shares hold.
+ */
+function* settle(workshop: Workshop, shares: readonly Share[], cutShort: boolean): Work<Entry[]> {
+  const { draft } = workshop;
   const made = draft.entries.length;
-  const entries = made === total ? draft.entries : yield* stage(0.75, 0.95, mend(workshop, bidsOf(shares, made)));
-  return { entries: yield* stage(0.95, 1, interleave(entries, players)), crowded };
+  const whole = yield* mend(workshop, bidsOf(shares, made));
+  if (whole.miss === 0 || !cutShort) return whole.entries;
+  for (const part of PARTS_TO_KEEP) {
+    const size = Math.ceil(made * part);
+    if (quotasOf(shares, size).some(({ fewest, most }) => fewest > most)) continue;
+    draft.trim(size);
+    const trimmed = yield* mend(workshop, bidsOf(shares, size));
+    if (trimmed.miss === 0) return trimmed.entries;
+  }
+  return whole.entries;
+}
+
+/** Plans a whole batch to a taste, so that it holds the plan's bands, captaincy weights and minimum difference. */
+export function* planBatch(job: Job, numbering: Numbering, taste: Taste): Work<Picked> {
+  const { plan, space } = job;
+  const shares = sharesOf(plan, space.roster);
+  const workshop = openWorkshop(job, numbering, taste);
+  const count = Math.min(plan.count, numbering.total);
+
+  const crowded = yield* stage(0, 0.75, build(workshop, bidsOf(shares, count), count));
+  const built = workshop.draft.entries;
+  const cutShort = built.length < plan.count;
+  const tookEveryTeam = cutShort && !crowded;
+  const entries = tookEveryTeam ? built : yield* stage(0.75, 0.95, settle(workshop, shares, cutShort));
+  return { entries: yield* stage(0.95, 1, interleave(entries, space.roster.entrants.length)), crowded };
 }

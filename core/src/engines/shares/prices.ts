@@ -1,7 +1,7 @@
 import { clamp } from '../numbers';
 import type { Random } from '../random';
 import { zerosBySeat, type BySeat } from '../space/seats';
-import { quotasOf, type Quota, type Share } from './quotas';
+import type { Bid } from './bids';
 
 /** What an engine wants of a team, where bands and weights leave it free. */
 export interface Taste {
@@ -15,27 +15,8 @@ export interface Taste {
   overlapPenalty: number;
 }
 
-/** A quota that bids for its player. Its weight grows for as long as it is missed. */
-export interface Bid extends Quota {
-  weight: number;
-}
-
-const BAND_WEIGHT = 6;
-const LEADER_WEIGHT = 2;
 /** A captaincy's bid stops growing at this many teams, so where it conflicts with a band, the band wins. */
 const MAX_LEADER_GAP = 6;
-
-export const bidsOf = (shares: readonly Share[], teams: number): Bid[] =>
-  quotasOf(shares, teams).map(({ seat, place, min, max, fewest, most }) => ({
-    seat,
-    place,
-    min,
-    max,
-    // A band that holds no whole number of teams settles for the number on either side.
-    fewest: Math.min(fewest, most),
-    most: Math.max(fewest, most),
-    weight: seat === 'member' ? BAND_WEIGHT : LEADER_WEIGHT,
-  }));
 
 /** Prices each player in each seat for the last of `teams` teams, by when `part` of every bid is due. */
 export type Pricer = (bids: readonly Bid[], teams: number, part: number) => BySeat;

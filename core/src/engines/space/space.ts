@@ -1,4 +1,3 @@
-import { TEAM_SIZE } from '../../rules/limits';
 import { stage, type Work } from '../work';
 import { CELL_SIZE, layOutCells, type Cells } from './cells';
 import { ROOT, buildGraph, type Links } from './graph';
@@ -56,8 +55,7 @@ function fillNodes({ graph, cells }: Space, place: number, start: number, fill: 
 export function* fillTable(space: Space, { impossible, finished, filler }: Measure, keep = true): Work<Table> {
   const { graph, cells } = space;
   let next = new Float64Array(cells[graph.length]!.size).fill(impossible);
-  if (graph.length >= TEAM_SIZE)
-    for (let cell = CELL_SIZE; cell < next.length; cell += CELL_SIZE) next[cell] = finished;
+  for (let cell = CELL_SIZE; cell < next.length; cell += CELL_SIZE) next[cell] = finished;
 
   const later: Table = [];
   for (let place = graph.length - 1; place >= 0; place--) {

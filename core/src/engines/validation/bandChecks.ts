@@ -31,6 +31,13 @@ function sumProblems({ plan, squad, rules, pool, fixed }: Reading): string[] {
   });
   const overRoles = (end: 'min' | 'max') => sum(roles, (role) => role[end]);
   span('your players and roles', overRoles('min'), overRoles('max'), TEAM_SIZE, TEAM_SIZE);
+  for (const [whose, candidates] of [
+    ['your captain candidates', rules.captains],
+    ['your vice-captain candidates', rules.viceCaptains],
+  ] as const) {
+    const players = pool.filter(({ id }) => candidates?.has(id));
+    if (players.length > 0) spanOf(whose, players, 1, TEAM_SIZE);
+  }
   return problems;
 }
 

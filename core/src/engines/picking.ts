@@ -1,9 +1,9 @@
-import type { Plan } from '../../records/strategy';
-import { createDealer, type Random } from '../random';
-import { numberSpace } from '../space/counting';
-import type { Entry, EntrySet } from '../space/entry';
-import type { Space } from '../space/space';
-import { stage, type Work } from '../work';
+import type { Plan } from '../records/strategy';
+import { createDealer, type Random } from './random';
+import { numberSpace, type Numbering } from './space/counting';
+import type { Entry, EntrySet } from './space/entry';
+import type { Space } from './space/space';
+import { stage, type Work } from './work';
 
 export interface Job {
   plan: Plan;
@@ -39,15 +39,19 @@ export function* collect(source: Source, count: number, taken: EntrySet): Work<E
   return entries;
 }
 
-/** Makes an engine that works from uniform draws, in which no team comes up twice. */
-export const fromDraws = (pick: (job: Job, draw: Source, total: number) => Work<Picked>): Picker =>
+/** Uniform draws, in which no team comes up twice. */
+export function drawsOf({ total, entryAt }: Numbering, random: Random): Source {
+  const deal = createDealer(total, random);
+  return () => {
+    const number = deal();
+    return number === null ? null : entryAt(number);
+  };
+}
+
+/** Makes an engine that draws teams by their numbers. */
+export const byNumber = (pick: (job: Job, numbering: Numbering) => Work<Picked>): Picker =>
   function* (job) {
-    const { total, entryAt } = yield* stage(0, 0.15, numberSpace(job.space));
-    if (total === 0) return { total, entries: [] };
-    const deal = createDealer(total, job.random);
-    const draw = () => {
-      const number = deal();
-      return number === null ? null : entryAt(number);
-    };
-    return { total, ...(yield* stage(0.15, 1, pick(job, draw, total))) };
+    const numbering = yield* stage(0, 0.15, numberSpace(job.space));
+    const { total } = numbering;
+    return total === 0 ? { total, entries: [] } : { total, ...(yield* stage(0.15, 1, pick(job, numbering))) };
   };
