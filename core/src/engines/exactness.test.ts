@@ -197,3 +197,23 @@ describe('against brute force', () => {
       { numRuns: 20 },
     ));
 });
+
+it('splits the teams of a squad too large to list exactly between a group rule and its opposite', () => {
+  const squad = sampleSquad({ size: 50 });
+  const group = fc.noBias(fc.subarray([...squad.byId.keys()], { minLength: 6, maxLength: 25 }));
+  return fc.assert(
+    fc.asyncProperty(group, group, fc.integer({ min: 1, max: 5 }), async (playerIds, others, count) => {
+      const standing = [
+        { kind: 'atMost', count: 3, playerIds: others },
+        { kind: 'captainWith', captainId: 'p0', playerId: 'p17' },
+      ];
+      const totalWith = async (...rules) =>
+        (await countTeams(sampleStrategy(squad, { groupRules: [...standing, ...rules] }), squad)).total;
+      const enough = await totalWith({ kind: 'atLeast', count, playerIds });
+      const tooFew = await totalWith({ kind: 'atMost', count: count - 1, playerIds });
+      expect(enough + tooFew).toBe(await totalWith());
+      expect(enough + tooFew).toBeGreaterThan(1e6);
+    }),
+    { numRuns: 8 },
+  );
+});
