@@ -1,4 +1,4 @@
-import { TEAM_SIZE, defaultPlan, type Lineup, type Player, type Squad } from '@elevenfold/core';
+import { TEAM_SIZE, defaultPlan, type Lineup, type Match, type Player, type Squad } from '@elevenfold/core';
 import { createRandom, generateTeams } from '@elevenfold/core/engines';
 import { rosterOf, type Side } from './sides';
 
@@ -85,3 +85,25 @@ export const PRIME_NOTES = [
   'If there is grass on it. The new ball could decide this early.',
   'For a wide spread of entries: it leans on players whom few have picked.',
 ];
+
+/** Three teams, as a user's phone would send them. */
+export async function someTeams(squad: Squad<Match>, userId: string, madeAt: Date, seed: number) {
+  const matchId = squad.match.id;
+  const at = madeAt.toISOString();
+  const shared = {
+    userId,
+    matchId,
+    strategyId: null,
+    source: 'generated',
+    relaxed: [],
+    exportMark: null,
+    createdAt: at,
+    updatedAt: at,
+    deleted: false,
+  };
+  return (await someLineups(squad, 3, seed)).map((lineup, index) => ({
+    kind: 'team',
+    // No device is given the letter A, so these labels clash with none that the user makes.
+    record: { ...shared, ...lineup, id: `${matchId}-${index}`, label: `A${index + 1}` },
+  }));
+}

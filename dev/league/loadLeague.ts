@@ -4,10 +4,8 @@ import { matches } from '@elevenfold/server/matches/tables';
 import dayjs from 'dayjs';
 import { like } from 'drizzle-orm';
 import { LEAGUE_NAME, OPENER, ROUND } from './fixtures';
-import { LOGINS } from './logins';
+import { LOGINS, entrantsOf } from './logins';
 import { addFixture, enterTeams, moveOn } from './matchDay';
-
-const RIVALS = Array.from({ length: 24 }, (_, index) => `rival${index + 1}@elevenfold.test`);
 
 /** Adds a round of matches around the present, unless the last round's opener is still to come. */
 export const loadLeague = (database: Queries, present: Date): Promise<void> =>
@@ -33,8 +31,8 @@ export const loadLeague = (database: Queries, present: Date): Promise<void> =>
         { ...fixture, startsInHours: fixture.startsInHours + leadHours },
         number,
       );
-      const entrants = fixture.startsInHours < 0 ? [...RIVALS, LOGINS.player.email] : RIVALS;
-      for (const [seat, email] of entrants.entries()) await enterTeams(lastWeek, squad, email, number * 100 + seat);
+      for (const [seat, email] of entrantsOf(fixture).entries())
+        await enterTeams(lastWeek, squad, email, number * 100 + seat);
       if (fixture.reached) await moveOn(today, squad.match.id, fixture.reached);
     }
   });

@@ -19,6 +19,7 @@ import {
   scorecard,
   sheetFor,
   someLineups,
+  someTeams,
   teamSheets,
   type LeagueFixture,
   type Step,
@@ -54,24 +55,7 @@ export async function addFixture(ground: Ground, fixture: LeagueFixture, number:
 /** Gives a user three teams, by the same way in as a phone's. */
 export async function enterTeams({ db, now }: Ground, squad: Squad<Match>, email: string, seed: number): Promise<void> {
   const userId = await accountFor(db, emailIdentity(email), now());
-  const matchId = squad.match.id;
-  const at = now().toISOString();
-  const shared = {
-    userId,
-    matchId,
-    strategyId: null,
-    source: 'generated',
-    relaxed: [],
-    exportMark: null,
-    createdAt: at,
-    updatedAt: at,
-    deleted: false,
-  };
-  const changes = (await someLineups(squad, 3, seed)).map((lineup, index) => ({
-    kind: 'team',
-    record: { ...shared, ...lineup, id: `${matchId}-${index}`, label: `${index + 1}` },
-  }));
-  await pushChanges(db, userId, changes, now());
+  await pushChanges(db, userId, await someTeams(squad, userId, now(), seed), now());
 }
 
 /** Moves a match on to a step, through any that it has yet to pass. */

@@ -1,4 +1,8 @@
 import { startStandIn } from '../standin/server';
 import { launch } from './launch';
 
-await launch(startStandIn);
+await launch(async (addresses, box) => {
+  const standIn = await startStandIn(addresses, box);
+  await standIn.loadRound();
+  return standIn;
+});

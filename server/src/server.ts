@@ -13,7 +13,8 @@ import type { Api } from './http/api';
 import { answerErrors } from './http/errors';
 import { BODY_LIMIT, limitRequests } from './http/limits';
 import { matchRoutes } from './matches/routes';
-import { pageRoutes } from './pages/routes';
+import { policyRoutes } from './pages/policyRoutes';
+import { statusRoutes } from './pages/statusRoutes';
 import { serveStaffSite } from './pages/staffSite';
 import { STAFF_SITE_FOLDER } from './paths';
 import { primeRoutes } from './prime/routes';
@@ -24,7 +25,8 @@ import { supportRoutes } from './support/routes';
 import { syncRoutes } from './sync/routes';
 
 const RESOURCES = [
-  pageRoutes,
+  statusRoutes,
+  policyRoutes,
   authRoutes,
   socialRoutes,
   accountRoutes,

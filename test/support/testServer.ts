@@ -102,3 +102,13 @@ export async function startTestServer({ trustedProxies = [], ...overrides } = {}
     },
   };
 }
+
+/** Every row of every table, the job queue's included, as JSON. */
+export async function dumpDatabase({ $client: pool }) {
+  const { rows: tables } = await pool.query(
+    "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
+  );
+  return JSON.stringify(
+    await Promise.all(tables.map(async ({ name }) => (await pool.query(`select * from ${name}`)).rows)),
+  );
+}

@@ -28,6 +28,8 @@ const guessLimits = ({ email, client }: Asker): Allowance[] => [
   { key: `guess/address/day/${email}`, most: 40, minutes: 24 * 60 },
 ];
 
+export const wrongCode = () => new Refusal(401, 'wrong_code', 'That code is wrong or has expired');
+
 const ofAddress = (email: string) => eq(signInCodes.addressHash, hashOf(email));
 
 /** Never looks at accounts, so neither its reply nor its timing can tell whether the address has one. */
@@ -70,7 +72,7 @@ export async function redeemCode({ db, now }: Context, asker: Asker, code: strin
     open.rowCount &&
     (await db.delete(signInCodes).where(and(ofAddress(email), eq(signInCodes.codeHash, hashOf(email + code)))))
       .rowCount;
-  if (!used) throw new Refusal(401, 'wrong_code', 'That code is wrong or has expired');
+  if (!used) throw wrongCode();
   for (const limit of guessLimits(asker)) await refund(db, limit);
 }
 

@@ -22,7 +22,7 @@ declare module 'fastify' {
   }
 }
 
-const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
+export const signedOut = () => new Refusal(401, 'signed_out', 'Sign in to continue');
 
 export const accountDeleted = () => new Refusal(401, ACCOUNT_DELETED, 'This account was deleted');
 

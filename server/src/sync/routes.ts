@@ -1,21 +1,23 @@
 import { strategySchema, teamSchema } from '@elevenfold/core';
 import { idParamsSchema } from '@elevenfold/core/api/matches';
-import {
-  REFUSAL_STATUS,
-  pullQuerySchema,
-  pullReplySchema,
-  pushReplySchema,
-  pushSchema,
-  servedTeamSchema,
-  sinceQuerySchema,
-  summaryReplySchema,
-} from '@elevenfold/core/api/sync';
+import * as contract from '@elevenfold/core/api/sync';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { sessionOf } from '../auth/guard';
 import { only } from '../database/connect';
-import type { Routes } from '../http/api';
+import type { Api, Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { pullChanges, summarise } from './pull';
 import { pushChanges } from './push';
+
+type Asker = Pick<FastifyRequest, 'session' | 'headers'>;
+
+/** Where the asker's records are kept. */
+export interface SyncStore {
+  push(asker: Asker, changes: readonly unknown[]): Promise<contract.PushReply>;
+  pull(asker: Asker, query: contract.PullQuery): Promise<contract.PullReply>;
+  summarise(asker: Asker, since: number): Promise<contract.Summary>;
+}
 
 const PUSH_LIMIT = 2 * 1024 * 1024;
 
@@ -24,18 +26,18 @@ const unchecked = { serializerCompiler: () => (body: unknown) => JSON.stringify(
 
 const SINGLE_ROUTES = [
   { url: '/strategies/:id', kind: 'strategy', body: strategySchema, served: strategySchema },
-  { url: '/teams/:id', kind: 'team', body: teamSchema, served: servedTeamSchema },
+  { url: '/teams/:id', kind: 'team', body: teamSchema, served: contract.servedTeamSchema },
 ] as const;
 
-export const syncRoutes: Routes = (api, { db, now }) => {
+export function addSyncRoutes(api: Api, store: SyncStore): void {
   api.post(
     '/sync',
     {
       ...unchecked,
       bodyLimit: PUSH_LIMIT,
-      schema: { summary: 'Store many records', body: pushSchema, response: { 200: pushReplySchema } },
+      schema: { summary: 'Store many records', body: contract.pushSchema, response: { 200: contract.pushReplySchema } },
     },
-    (request) => pushChanges(db, sessionOf(request).userId, request.body.changes, now()),
+    (request) => store.push(request, request.body.changes),
   );
 
   api.get(
@@ -44,11 +46,11 @@ export const syncRoutes: Routes = (api, { db, now }) => {
       ...unchecked,
       schema: {
         summary: 'Records changed since a version',
-        querystring: pullQuerySchema,
-        response: { 200: pullReplySchema },
+        querystring: contract.pullQuerySchema,
+        response: { 200: contract.pullReplySchema },
       },
     },
-    (request) => pullChanges(db, sessionOf(request).userId, request.query, now()),
+    (request) => store.pull(request, request.query),
   );
 
   api.get(
@@ -56,11 +58,11 @@ export const syncRoutes: Routes = (api, { db, now }) => {
     {
       schema: {
         summary: 'What the user holds in each match',
-        querystring: sinceQuerySchema,
-        response: { 200: summaryReplySchema },
+        querystring: contract.sinceQuerySchema,
+        response: { 200: contract.summaryReplySchema },
       },
     },
-    (request) => summarise(db, sessionOf(request).userId, request.query.since, now()),
+    (request) => store.summarise(request, request.query.since),
   );
 
   for (const { url, kind, body, served } of SINGLE_ROUTES)
@@ -74,9 +76,16 @@ export const syncRoutes: Routes = (api, { db, now }) => {
         const {
           changes,
           refused: [refusal],
-        } = await pushChanges(db, sessionOf(request).userId, [{ kind, record }], now());
-        if (refusal) throw new Refusal(REFUSAL_STATUS[refusal.code], refusal.code, refusal.message);
-        return only(changes).record as typeof served._output;
+        } = await store.push(request, [{ kind, record }]);
+        if (refusal) throw new Refusal(contract.REFUSAL_STATUS[refusal.code], refusal.code, refusal.message);
+        return only(changes).record as z.output<typeof served>;
       },
     );
-};
+}
+
+export const syncRoutes: Routes = (api, { db, now }) =>
+  addSyncRoutes(api, {
+    push: (asker, changes) => pushChanges(db, sessionOf(asker).userId, changes, now()),
+    pull: (asker, query) => pullChanges(db, sessionOf(asker).userId, query, now()),
+    summarise: (asker, since) => summarise(db, sessionOf(asker).userId, since, now()),
+  });

@@ -1,7 +1,4 @@
-import { sql } from 'drizzle-orm';
-import { z } from 'zod';
-import type { Routes } from '../http/api';
-import { Refusal } from '../http/refusal';
+import type { Api } from '../http/api';
 import { PRIVACY, TERMS, type Policy } from './policies';
 
 const STYLE = `
@@ -18,31 +15,9 @@ ${Object.entries(sections)
   .join('\n')}
 </main></body></html>`;
 
-/** What anyone may read: the policies, the server's health and the API's description. */
-export const pageRoutes: Routes = (api, { db }) => {
-  const config = { public: true };
-
+export function policyRoutes(api: Api): void {
   for (const [url, policy] of Object.entries({ '/privacy': PRIVACY, '/terms': TERMS }))
-    api.get(url, { config, schema: { summary: policy.title } }, (_, reply) =>
+    api.get(url, { config: { public: true }, schema: { summary: policy.title } }, (_, reply) =>
       reply.type('text/html; charset=utf-8').send(render(policy)),
     );
-
-  api.get(
-    '/health',
-    {
-      config,
-      schema: {
-        summary: 'Whether the server can reach its database',
-        response: { 200: z.object({ status: z.literal('ok') }) },
-      },
-    },
-    async () => {
-      await db.execute(sql`select 1`).catch(() => {
-        throw new Refusal(503, 'no_database', 'The database does not answer');
-      });
-      return { status: 'ok' as const };
-    },
-  );
-
-  api.get('/openapi.json', { config, schema: { summary: 'This description' } }, () => api.swagger());
-};
+}
