@@ -67,7 +67,11 @@ export const withPulled = (book: Book, changes: readonly Change[], cursor: numbe
 });
 
 /** Settles what was sent. A record that was edited again while its request was under way stays in the queue. */
-export function withPushReply(book: Book, sent: readonly Change[], reply: PushReply): Book {
+export function withPushReply(
+  book: Book,
+  sent: readonly Change[],
+  reply: Omit<PushReply, 'changes'> & { changes: Change[] },
+): Book {
   const untouched = new Set(sent.filter((change) => book.entries.get(keyOf(change))?.change === change).map(keyOf));
   const stored = reply.changes.map((change) =>
     untouched.has(keyOf(change)) ? synced(change) : received(book.entries.get(keyOf(change)), change),

@@ -1,6 +1,5 @@
 import { obtain } from '../collections';
 import type { Lineup } from '../records/team';
-import { nameOf } from '../rules/names';
 import { byRoleOrder, playersOf, type Squad } from '../rules/squad';
 import type { Revision } from './placements';
 
@@ -27,11 +26,6 @@ export function movesBetween(before: Lineup, after: Lineup, squad: Squad): Move[
     moves.push({ kind: 'captain', outId: before.captainId, inId: after.captainId });
   if (before.vcId !== after.vcId) moves.push({ kind: 'vice-captain', outId: before.vcId, inId: after.vcId });
   return moves;
-}
-
-export function describeMove({ kind, outId, inId }: Move, squad: Squad): string {
-  const [out, heir] = [nameOf(outId, squad), nameOf(inId, squad)];
-  return kind === 'swap' ? `${out} out, ${heir} in` : `New ${kind}: ${heir}, was ${out}`;
 }
 
 export type ChangeGroup = Move & { labels: string[] };
