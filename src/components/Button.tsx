@@ -30,7 +30,7 @@ interface Props extends Action {
 
 export function Button({ label, onPress, look = 'primary', icon, disabled, busy, grow }: Props) {
   const { colours } = useTheme();
-  const [surface, ink] = LOOKS[look];
+  const [surface, ink] = LOOKS[disabled && look === 'primary' ? 'secondary' : look];
   return (
     <Touch
       onPress={onPress}

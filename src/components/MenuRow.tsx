@@ -33,16 +33,22 @@ export const MenuRow = ({ label, detail, icon, danger, end, ...touch }: Props) =
 export function ToggleRow({ on, onChange, ...row }: Props & { on: boolean; onChange: (on: boolean) => void }) {
   const { colours } = useTheme();
   const track = (
-    <View style={[styles.track, on && styles.on, { backgroundColor: on ? colours.accent : colours.outline }]}>
-      <View style={[styles.thumb, { backgroundColor: on ? colours.onAccent : colours.paper }]} />
+    <View
+      style={[
+        styles.track,
+        on && styles.on,
+        { backgroundColor: on ? colours.accent : colours.raised, borderColor: on ? colours.accent : colours.outline },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: on ? colours.onAccent : colours.outline }]} />
     </View>
   );
   return <MenuRow {...row} role="switch" aria-checked={on} onPress={() => onChange(!on)} end={track} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  track: { width: 46, padding: 3, borderRadius: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: 3 },
+  track: { width: 48, padding: 2, borderWidth: 1, borderRadius: 14 },
   on: { alignItems: 'flex-end' },
   thumb: { width: 22, height: 22, borderRadius: 11 },
 });

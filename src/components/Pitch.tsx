@@ -5,7 +5,6 @@ import {
   hasPoints,
   isNotPlaying,
   multiplierOf,
-  nameOf,
   playerPoints,
   playersOf,
   shortNameOf,
@@ -61,13 +60,12 @@ function Fielder({ player, perRow, lineup, squad, onPick }: Props & { player: Pl
   const caption = hasPoints(squad)
     ? `${points(playerPoints(player) * multiplierOf(id, lineup))} pts`
     : `${player.credits} cr`;
-  const label = [nameOf(id, squad), seat, caption, absence].filter(Boolean).join(', ');
   const Box = onPick ? Touch : View;
   return (
     <Box
       accessible
-      aria-label={label}
-      {...(onPick ? { onPress: () => onPick(player) } : { role: 'img' })}
+      testID={`fielder-${id}`}
+      {...(onPick && { onPress: () => onPick(player) })}
       style={[styles.fielder, { width: `${100 / perRow}%` }]}
     >
       <View style={[styles.ring, { borderColor: colours.paper }]}>

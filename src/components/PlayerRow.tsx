@@ -10,8 +10,10 @@ import { Monogram } from './Monogram';
 import { Touch, type TouchProps } from './Touch';
 import { Txt } from './Txt';
 
-export const absenceOf = (player: Player): string =>
-  player.withdrawn ? 'Withdrawn' : player.substitute ? 'Not playing (substitute)' : 'Not playing';
+export function absenceOf({ withdrawn, substitute, points }: Player): string {
+  if (points !== null) return 'Substitute';
+  return withdrawn ? 'Withdrawn' : substitute ? 'Not playing (substitute)' : 'Not playing';
+}
 
 export const selectionOf = (player: Player): string =>
   player.selectionEstimated

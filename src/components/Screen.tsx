@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
@@ -65,6 +65,11 @@ export const Page = ({ children }: PropsWithChildren) => (
 );
 
 const Gap = () => <View style={styles.gap} />;
+// A row that has just been removed or hidden can still report a size of zero, and FlashList throws on that.
+const Cell = ({ onLayout, ...props }: ViewProps) => (
+  <View {...props} onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)} />
+);
+
 const NO_ANCHOR = { disabled: true };
 
 /** A screen's body when it is a long list. `header` scrolls with it. */
@@ -75,6 +80,7 @@ export const ListPage = <Item,>({ header, ...list }: FlashListProps<Item> & { he
     keyboardDismissMode="on-drag"
     maintainVisibleContentPosition={NO_ANCHOR}
     tabIndex={0}
+    CellRendererComponent={Cell}
     ItemSeparatorComponent={Gap}
     ListHeaderComponent={header ? <Stack style={styles.listHeader}>{header}</Stack> : null}
     {...list}

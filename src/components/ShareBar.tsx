@@ -46,7 +46,7 @@ export function ShareBar({ label, figure, share, tick, band, detail, colour = 'a
 }
 
 const styles = StyleSheet.create({
-  box: { gap: SPACE.xs },
+  box: { gap: 6, paddingVertical: SPACE.xs },
   track: { height: 8, borderRadius: 4 },
   band: { position: 'absolute', top: -4, bottom: -4, minWidth: 4, borderWidth: 2, borderRadius: 4 },
   tick: { position: 'absolute', top: -3, bottom: -3, width: 2 },

@@ -59,6 +59,6 @@ export function Waiting({ what, error, refetch }: WaitingProps) {
 }
 
 const styles = StyleSheet.create({
-  empty: { alignItems: 'center', padding: SPACE.xl },
+  empty: { alignItems: 'center', gap: SPACE.md, padding: SPACE.xl },
   spinner: { padding: SPACE.xl },
 });

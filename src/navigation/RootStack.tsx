@@ -22,11 +22,11 @@ import { TeamEditorScreen } from '../screens/TeamEditorScreen';
 import { TeamListScreen } from '../screens/TeamListScreen';
 import type { StackRoutes } from '../types/routes';
 import { HomeTabs } from './HomeTabs';
-import { LINKS } from './links';
+import { LINKS, SIGNED_OUT_LINKS } from './links';
 
 const Root = createNativeStackNavigator<StackRoutes>();
 
-function Navigator({ linking, children }: PropsWithChildren<{ linking?: typeof LINKS }>) {
+function Navigator({ linking, children }: PropsWithChildren<{ linking: typeof LINKS }>) {
   const { dark, colours } = useTheme();
   return (
     <NavigationContainer
@@ -63,7 +63,7 @@ export const RootStack = () =>
       </Navigator>
     </UserTheme>
   ) : (
-    <Navigator>
+    <Navigator linking={SIGNED_OUT_LINKS}>
       <Root.Screen name="SignIn" component={SignInScreen} />
     </Navigator>
   );

@@ -34,3 +34,5 @@ export const LINKS: LinkingOptions<StackRoutes> = {
     },
   },
 };
+
+export const SIGNED_OUT_LINKS: typeof LINKS = { ...LINKS, config: { screens: { SignIn: '' } } };

@@ -52,7 +52,7 @@ export function AccountScreen({ navigation }: TabProps<'Account'>) {
                 {user.email ?? 'Social sign-in'}
               </Txt>
             </Stack>
-            <IconButton filled icon="pencil" label="Change display name" onPress={() => setAsking('name')} />
+            <IconButton filled icon="create-outline" label="Change display name" onPress={() => setAsking('name')} />
           </Row>
         </Card>
         <PrimeCard />

@@ -23,7 +23,7 @@ export const ChangesScreen = withMatch(function Changes({
   const target = { matchId: match.id, teamIds: revisions.map(({ team }) => team.id) };
   const footer = revisions.length > 0 && (
     <Row>
-      <Button grow look="secondary" label="Enter" onPress={() => navigation.navigate('Entry', target)} />
+      <Button grow look="secondary" label="Entry mode" onPress={() => navigation.navigate('Entry', target)} />
       <Button grow label={`Export ${revisions.length}`} onPress={() => navigation.navigate('Export', target)} />
     </Row>
   );

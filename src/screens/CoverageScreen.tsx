@@ -123,7 +123,7 @@ export const CoverageScreen = withMatch(function Coverage({
             <Card>
               <Txt kind="detail">
                 Tap a bar to see its teams.
-                {seat === 'picked' && ' The tick is his selection %, and a frame is your band.'}
+                {seat === 'picked' && ' The tick is his selection\u00a0%, and a frame is your band.'}
               </Txt>
               {sortedBy(
                 report.exposures.filter((row) => row[seat] > 0),

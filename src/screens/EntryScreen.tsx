@@ -96,27 +96,29 @@ function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<Place> })
   return (
     <MatchFrame title="Entry mode" match={match} footer={footer}>
       <Page>
-        <Row>
-          <Stack fill gap="none">
-            <Txt kind="display" role="heading">
+        <Stack gap="none">
+          <Row>
+            <Txt kind="display" role="heading" fill>
               Team {team.label}
             </Txt>
-            {before !== team && (
-              <Txt kind="label" colour="accentText">
-                {state === 'changed' ? 'Since you entered it' : `From team ${previous?.label}`}:{' '}
-                {leaving ? `take out ${leaving}` : 'the same eleven'}
-              </Txt>
-            )}
-          </Stack>
-          <Touch
-            role="checkbox"
-            aria-label="Entered"
-            aria-checked={state === 'exported'}
-            onPress={() => actions.markExported([team], state !== 'exported')}
-          >
-            <Tick checked={state === 'exported'} />
-          </Touch>
-        </Row>
+            <Touch
+              role="checkbox"
+              aria-checked={state === 'exported'}
+              onPress={() => actions.markExported([team], state !== 'exported')}
+            >
+              <Row>
+                <Txt kind="label">Entered</Txt>
+                <Tick checked={state === 'exported'} />
+              </Row>
+            </Touch>
+          </Row>
+          {before !== team && (
+            <Txt kind="label" colour="accentText">
+              {state === 'changed' ? 'Since you entered it' : `From team ${previous?.label}`}:{' '}
+              {leaving ? `take out ${leaving}` : 'the same eleven'}
+            </Txt>
+          )}
+        </Stack>
         <EntrySheet lineup={team} before={before} squad={squad} />
         <ToggleRow
           label="Order by fewest changes"

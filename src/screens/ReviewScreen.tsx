@@ -1,9 +1,10 @@
 import { TEAM_SIZE, counted, type Lineup, type Squad, type Team } from '@elevenfold/core';
 import { rulesAgainst, spreadOf } from '@elevenfold/core/insight';
-import { describeMove, movesBetween } from '@elevenfold/core/repair';
+import { movesBetween } from '@elevenfold/core/repair';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../components/Card';
+import { MoveWords } from '../components/ChangeList';
 import { batchName, percentOf, points } from '../components/format';
 import { Row, Stack } from '../components/Layout';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
@@ -47,7 +48,11 @@ function Closeness({
         share={share}
         detail={`It had ${shared} of the dream team's ${TEAM_SIZE}, and was ${points(dream.score - best.score)} points short.`}
       />
-      <Bullets lines={moves.map((move) => describeMove(move, squad))} />
+      {moves.map((move, index) => (
+        <Txt key={index} kind="detail">
+          <MoveWords move={move} squad={squad} />
+        </Txt>
+      ))}
     </Card>
   );
 }

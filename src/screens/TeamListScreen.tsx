@@ -105,6 +105,7 @@ export const TeamListScreen = withMatch(function TeamList(props: MatchProps<'Tea
           <TeamActions
             data={data}
             chosen={selected.length > 0 ? selected : shown}
+            selecting={selected.length > 0}
             playerId={params.withPlayerId}
             onDelete={onDelete}
           />

@@ -92,13 +92,11 @@ test('three devices converge, and nothing saved is lost except to a later edit',
           expect(await device.sync()).toBeNull();
         }
         const [first, ...others] = devices.map((device) =>
-          device
-            .teams(matchId)
-            .map((team) => ({
-              ...team,
-              playerIds: lineupKey(team),
-              exportMark: team.exportMark && lineupKey(team.exportMark.lineup),
-            })),
+          device.teams(matchId).map((team) => ({
+            ...team,
+            playerIds: lineupKey(team),
+            exportMark: team.exportMark && lineupKey(team.exportMark.lineup),
+          })),
         );
         for (const device of devices) device.stop();
 

@@ -44,7 +44,7 @@ export function MoreRules(props: StepProps) {
               <Stack fill>
                 <MenuRow
                   label={describeGroupRule(rule, squad)}
-                  end={<Icon name="pencil" colour="outline" />}
+                  end={<Icon name="create-outline" colour="outline" />}
                   onPress={() => setEditing(index)}
                 />
               </Stack>

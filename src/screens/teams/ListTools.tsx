@@ -1,13 +1,13 @@
 import { countElevens, exportStateOf, hasPoints, type Team } from '@elevenfold/core';
 import { useMemo, useState } from 'react';
-import { Chip, FilterBar, optionsOf } from '../../components/Choices';
+import { Chip } from '../../components/Choices';
 import { Row } from '../../components/Layout';
 import type { MatchProps } from '../../components/MatchFrame';
 import { CountPills } from '../../components/Pill';
 import { FilterSheet } from './FilterSheet';
 import { partsOf, type Order } from './listing';
 
-const ORDERS = optionsOf<Order>({ label: 'Label', credits: 'Credits', projection: 'Projection', score: 'Score' });
+const ORDERS = ['label', 'score', 'projection', 'credits'] satisfies Order[];
 
 interface Props extends MatchProps<'Teams'> {
   shown: readonly Team[];
@@ -18,6 +18,7 @@ interface Props extends MatchProps<'Teams'> {
 /** The list's figures, its filter and its sort. */
 export function ListTools({ data, route: { params }, navigation, shown, order, onOrder }: Props) {
   const [filtering, setFiltering] = useState(false);
+  const orders = ORDERS.filter((each) => each !== 'score' || hasPoints(data.squad));
   const counts = useMemo(
     () => ({
       Teams: shown.length,
@@ -32,6 +33,11 @@ export function ListTools({ data, route: { params }, navigation, shown, order, o
       <Row wrap>
         <Chip icon="funnel-outline" label="Filter" onPress={() => setFiltering(true)} />
         <Chip
+          icon="swap-vertical"
+          label={`By ${order}`}
+          onPress={() => onOrder(orders[orders.indexOf(order) + 1] ?? 'label')}
+        />
+        <Chip
           icon="stats-chart-outline"
           label="Coverage"
           onPress={() => navigation.navigate('Coverage', { matchId: params.matchId, strategyId: params.strategyId })}
@@ -45,12 +51,6 @@ export function ListTools({ data, route: { params }, navigation, shown, order, o
           />
         ))}
       </Row>
-      <FilterBar
-        label="Sort by"
-        options={hasPoints(data.squad) ? ORDERS : ORDERS.slice(0, -1)}
-        value={order}
-        onChange={onOrder}
-      />
       {filtering && (
         <FilterSheet
           data={data}

@@ -12,12 +12,13 @@ interface Props {
   data: MatchData;
   /** The selected teams or, when none is selected, all that the list shows. */
   chosen: Team[];
+  selecting: boolean;
   /** The player whom the list is filtered by, who is the likely one to change. */
   playerId: string | undefined;
   onDelete: (teams: Team[]) => void;
 }
 
-export function TeamActions({ data: { match, locked, actions }, chosen, playerId, onDelete }: Props) {
+export function TeamActions({ data: { match, locked, actions }, chosen, selecting, playerId, onDelete }: Props) {
   const navigation = useNavigation<Navigation>();
   const [open, setOpen] = useState(false);
   const target = { matchId: match.id, teamIds: chosen.map(({ id }) => id) };
@@ -30,7 +31,15 @@ export function TeamActions({ data: { match, locked, actions }, chosen, playerId
   return (
     <Row>
       <IconButton filled icon="ellipsis-horizontal" label="More actions" onPress={() => setOpen(true)} />
-      <Button grow look="secondary" label="Enter" onPress={() => navigation.navigate('Entry', target)} />
+      {selecting && !locked && (
+        <IconButton filled icon="trash-outline" colour="bad" label="Delete selected" onPress={() => onDelete(chosen)} />
+      )}
+      <Button
+        grow
+        look="secondary"
+        label={selecting ? 'Entry' : 'Entry mode'}
+        onPress={() => navigation.navigate('Entry', target)}
+      />
       <Button grow label={`Export ${chosen.length}`} onPress={() => navigation.navigate('Export', target)} />
       {open && (
         <Sheet title={counted(chosen.length, 'team')} onClose={() => setOpen(false)}>
