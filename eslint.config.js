@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import { builtinModules } from 'node:module';
 import typescript from 'typescript-eslint';
 
-const TESTS = ['**/*.test.ts', 'test/**', 'bench/**', 'playwright.config.mts', 'vitest.config.mts'];
+const TESTS = ['**/*.test.ts', 'test/**', 'bench/**', 'playwright.config.ts', 'vitest.config.ts'];
 
 /** The app's folders from the top down. Each may import only from its own row and those below. */
 const LAYERS = [
