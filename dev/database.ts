@@ -40,11 +40,13 @@ export async function ensureDatabase(name: string): Promise<string> {
   return serverUrl().replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${name}`);
 }
 
+export const dropDatabase = (name: string): Promise<void> =>
+  onServer((client) => client.query(`drop database ${pg.escapeIdentifier(name)} with (force)`));
+
 export async function createScratchDatabase() {
   const name = `elevenfold_test_${randomBytes(6).toString('hex')}`;
   return {
-    name,
     url: await ensureDatabase(name),
-    drop: () => onServer((client) => client.query(`drop database ${name} with (force)`)),
+    drop: () => dropDatabase(name),
   };
 }

@@ -32,6 +32,7 @@ export function createSessionStore(base: Base, fixtures: FixtureStore, vault: To
 
   async function begin(token: string, { user, deviceLetter }: z.infer<typeof accountRowSchema>): Promise<void> {
     const workspace = await openWorkspace(base, fixtures, user.id, deviceLetter);
+    base.status.setState({ toast: null });
     state.setState({ session: { token, user, deviceLetter, workspace }, ending: null });
   }
 
@@ -53,6 +54,7 @@ export function createSessionStore(base: Base, fixtures: FixtureStore, vault: To
     const { session } = state.getState();
     if (!session) return;
     session.workspace.sync.stop();
+    base.status.setState({ toast: null, damaged: false });
     state.setState({ session: null, ending });
     await disk.remove(KEYS.account);
     await session.workspace.library.close(KEPT_AFTER[ending]);

@@ -8,7 +8,18 @@ export function connect(connectionString: string, log: Logger) {
   // A cut connection fails its own query, and the pool replaces it. Unheard, it would end the process.
   const report = (err: Error) => log.warn({ err }, 'Lost a database connection');
   pool.on('error', report).on('connect', (client) => client.on('error', report));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const casing = 'snake_case';
+  const db = drizzle({ client: pool, casing });
+  // Drizzle never gives back a connection that is cut just as its transaction begins, so outages would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing }).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 export type Database = ReturnType<typeof connect>;

@@ -42,4 +42,6 @@ export async function publishOverall(tx: Queries): Promise<void> {
     sql`select user_id, max(best_score) from ${leaderboardEntries} where board <> ${OVERALL} group by user_id`,
   );
   await publishBoard(tx, OVERALL, null);
+  // Everyone opens the leaderboard in the next minute, before the planner would learn of the new rows by itself.
+  await tx.execute(sql`analyze ${leaderboardEntries}`);
 }

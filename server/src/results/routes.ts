@@ -6,7 +6,7 @@ import {
   leaderboardReplySchema,
   resultsReplySchema,
 } from '@elevenfold/core/api/results';
-import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { and, between, eq, type SQL } from 'drizzle-orm';
 import { users } from '../account/tables';
 import { sessionOf } from '../auth/guard';
 import type { Queries } from '../database/connect';
@@ -65,17 +65,10 @@ export const resultRoutes: Routes = (api, { db, now }) => {
     (request) =>
       inOneMoment(async (tx) => {
         const board = request.query.matchId || OVERALL;
-        const rows = await entriesOf(tx, board, gt(position, request.query.after))
-          .orderBy(position)
-          .limit(LEADERBOARD_PAGE + 1);
-        const entries = rows.slice(0, LEADERBOARD_PAGE);
+        const last = request.query.after + LEADERBOARD_PAGE;
+        const entries = await entriesOf(tx, board, between(position, request.query.after + 1, last)).orderBy(position);
         const { entrants = 0, me = null } = (await standingIn(tx, board, sessionOf(request).userId)) ?? {};
-        return {
-          entrants,
-          me,
-          entries,
-          next: rows.length > entries.length ? (entries.at(-1)?.position ?? null) : null,
-        };
+        return { entrants, me, entries, next: last < entrants ? last : null };
       }),
   );
 };
