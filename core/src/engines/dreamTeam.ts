@@ -1,11 +1,13 @@
+import type { Player } from '../records/match';
 import type { Lineup } from '../records/team';
 import { TEAM_SIZE } from '../rules/limits';
 import { playerPoints, scoreOf } from '../rules/scoring';
 import type { Squad } from '../rules/squad';
 import { BASE_RULES } from '../rules/teamRules';
 import { toLineups } from './space/entry';
-import { rankSpace, type Worth } from './space/ranking';
+import { rankSpace } from './space/ranking';
 import { rosterOf } from './space/roster';
+import { worthsBySeat } from './space/seats';
 import { buildSpace } from './space/space';
 import { runSliced, type Work } from './work';
 
@@ -15,12 +17,12 @@ export interface DreamTeam {
 }
 
 /** A millionth of a point outweighs a whole team of XI players, so they win only ties. */
-const pointsThenXI: Worth = (player, multiplier) =>
+const pointsThenXI = (player: Player, multiplier: number) =>
   Math.round(playerPoints(player) * multiplier * 1e6) * (TEAM_SIZE + 1) + Number(player.inXI);
 
 function* search(squad: Squad): Work<DreamTeam | null> {
   const roster = rosterOf(squad.players, BASE_RULES, squad.match);
-  const nextBest = yield* rankSpace(yield* buildSpace(roster), pointsThenXI);
+  const nextBest = yield* rankSpace(yield* buildSpace(roster), worthsBySeat(roster, pointsThenXI));
   const best = nextBest();
   if (!best) return null;
   const lineup = toLineups([best], roster)[0]!;

@@ -1,6 +1,5 @@
-import { CAPTAIN_MULTIPLIER, VC_MULTIPLIER, playerProjection } from '../../rules/scoring';
 import { createDealer } from '../random';
-import { sumSeats } from '../space/seats';
+import { projectionsBySeat, sumSeats } from '../space/seats';
 import { stage } from '../work';
 import { byNumber, collect, drawsOf } from '../picking';
 
@@ -13,8 +12,7 @@ export const curated = byNumber(function* ({ plan, space, taken, random }, numbe
   const count = Math.min(plan.count, candidates.length);
   const shortlistSize = Math.max(count, Math.floor((candidates.length * TOP_PERCENT) / 100));
 
-  const times = (factor: number) => space.roster.entrants.map(({ player }) => playerProjection(player) * factor);
-  const worths = { member: times(1), captain: times(CAPTAIN_MULTIPLIER - 1), vice: times(VC_MULTIPLIER - 1) };
+  const worths = projectionsBySeat(space.roster);
   const projections = candidates.map((entry) => sumSeats(worths, entry));
   yield 0.95;
 

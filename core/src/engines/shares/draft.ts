@@ -15,6 +15,10 @@ export class Draft {
     this.held = zerosBySeat(players);
   }
 
+  admits(entry: Entry): boolean {
+    return !this.taken.has(entry) && this.crowd.admits(entry.members);
+  }
+
   put(position: number, entry: Entry): void {
     this.entries[position] = entry;
     this.taken.add(entry);

@@ -15,7 +15,7 @@ export interface Gauge {
 const HEADCOUNT_BITS = 4;
 const CREDIT_BITS = 9;
 
-/** Each limit gets a field with a guard bit above it. Subtracting past a limit borrows from the guard, and clears it. */
+/** Each limit gets a field with a guard bit above it. Subtracting past a limit borrows that bit, and clears it. */
 function pack(limits: (Headcount & { bits?: number })[]): Gauge {
   const loads = limits[0]!.counts.map(() => 0);
   let [guards, mins, maxes, shift] = [0, 0, 0, 0];

@@ -8,35 +8,34 @@ import { fills } from './quotas';
 import type { Workshop } from './workshop';
 
 const EFFORT: Effort = { trials: 30, pairings: 8, shedsOverlap: false };
-const FRESH_START_CHANCE = 0.2;
-const FRESH_START_DRAWS = 8;
+const SCOUTED_START_CHANCE = 0.4;
+const RANDOM_START_CHANCE = 0.2;
 
 /** One team outside a band counts for more than any number outside a captaincy share. */
 const BAND_MISS = 10_000;
 
-// Work is counted in climbs, not time, so that a seed gives the same batch on every device. The search goes on while
-// each PATIENCE climbs cut the miss to PROGRESS of what it was, or while the miss is so near that it may well be mended.
-const PATIENCE = 300;
-const PROGRESS = 0.85;
-const NEAR_MISS = 6;
+// Work is counted in climbs, not time, so that a slow phone searches as far as a fast one.
 const MAX_CLIMBS = 4000;
+const USUAL_CLIMBS = 300;
+/** The search has made progress once the miss falls to this part of what it was. */
+const PROGRESS = 0.85;
+/** How many climbs may pass without progress. The nearer a miss, the likelier that it can be mended. */
+const patienceFor = (teamsOff: number) => (teamsOff > 150 ? 150 : teamsOff > 6 ? 600 : MAX_CLIMBS);
 
-function freshStart({ draft, numbering, random }: Workshop): Entry | null {
-  for (let draw = 0; draw < FRESH_START_DRAWS; draw++) {
-    const entry = numbering.entryAt(Math.floor(random() * numbering.total));
-    if (!draft.taken.has(entry)) return draft.crowd.admits(entry.members) ? entry : null;
-  }
-  return null;
-}
-
-/** Under tight limits no chain of swaps links some teams, so now and then a fresh draw competes for the position. */
-function rework(workshop: Workshop, position: number, bids: readonly Bid[]): void {
-  const { draft, price, climb, random } = workshop;
+/** A team climbs from where it stands, or from a scouted or random start whose result must then beat it. */
+function* rework(
+  { draft, numbering, price, climb, scout, random }: Workshop,
+  position: number,
+  bids: readonly Bid[],
+): Work<void> {
   const team = draft.lift(position);
   const prices = price(bids, draft.entries.length, 1);
-  const fresh = random() < FRESH_START_CHANCE ? freshStart(workshop) : null;
-  const climbed = climb(fresh ?? team, prices, EFFORT);
-  draft.put(position, fresh && sumSeats(prices, climbed) <= sumSeats(prices, team) ? team : climbed);
+  let start: Entry | null = null;
+  if (random() < SCOUTED_START_CHANCE) start = yield* scout(prices);
+  else if (random() < RANDOM_START_CHANCE) start = numbering.entryAt(Math.floor(random() * numbering.total));
+  if (!start || !draft.admits(start)) start = team;
+  const climbed = climb(start, prices, EFFORT);
+  draft.put(position, start === team || sumSeats(prices, climbed) > sumSeats(prices, team) ? climbed : team);
 }
 
 /**
@@ -57,7 +56,7 @@ export function* mend(workshop: Workshop, bids: readonly Bid[]): Work<{ entries:
     const miss = sum(missed, (bid) => Math.abs(gapOf(bid)) * (isBand(bid) ? BAND_MISS : 1));
     if (miss < best.miss) best = { entries: entries.slice(), miss };
     if (teamsOff <= milestone.teamsOff * PROGRESS) milestone = { teamsOff, climbs };
-    const stalled = milestone.teamsOff > NEAR_MISS && climbs - milestone.climbs >= PATIENCE;
+    const stalled = climbs - milestone.climbs >= patienceFor(milestone.teamsOff);
     if (miss === 0 || stalled || climbs === MAX_CLIMBS) return best;
 
     const bid = missed[Math.floor(random() * missed.length)]!;
@@ -66,7 +65,7 @@ export function* mend(workshop: Workshop, bids: readonly Bid[]): Work<{ entries:
     const wantsMore = gapOf(bid) > 0;
     do position = (position + 1) % entries.length;
     while (fills(entries[position]!, bid) === wantsMore);
-    rework(workshop, position, bids);
-    yield climbs / (climbs + PATIENCE);
+    yield* rework(workshop, position, bids);
+    yield climbs / (climbs + USUAL_CLIMBS);
   }
 }

@@ -11,16 +11,19 @@ import { quotasOf, sharesOf, type Share } from './quotas';
 import { openWorkshop, type Workshop } from './workshop';
 
 const EFFORT: Effort = { trials: 16, pairings: 2, shedsOverlap: true };
+const TOUCH_UP: Effort = { trials: 4, pairings: 0, shedsOverlap: false };
 /** After this many draws in a row that sit too near the teams chosen, the batch is taken to be full. */
 const MAX_CROWDED_DRAWS = 1000;
+/** Only a band that is several teams off schedule moves a price this far. */
+const URGENT_PRICE = 20;
 const PARTS_TO_KEEP = [0.75, 0.5, 0.3];
 
 /**
- * Adds teams one by one. Each starts as a uniform draw, and climbs toward what the batch so far lacks. Tells whether
- * the minimum difference turned any draw away.
+ * Adds teams one by one. Each starts as a uniform draw, or a scouted team when a band is slipping, and climbs toward
+ * what the batch so far lacks. Tells whether the minimum difference turned any draw away.
  */
 function* build(
-  { draft, numbering, price, climb, random }: Workshop,
+  { draft, numbering, price, climb, scout, random }: Workshop,
   bids: readonly Bid[],
   count: number,
 ): Work<boolean> {
@@ -41,7 +44,12 @@ function* build(
     }
     refused = 0;
     const teams = entries.length + 1;
-    draft.put(entries.length, climb(start, price(bids, teams, teams / count), EFFORT));
+    const prices = price(bids, teams, teams / count);
+    const urgency = Math.max(...prices.member, -Math.min(...prices.member)) - URGENT_PRICE;
+    const scouted = urgency > 0 ? yield* scout(prices) : null;
+    // Scouting is blind to overlap, so the need has to outweigh it.
+    const worthIt = scouted && urgency > crowd.penalty(scouted.members);
+    draft.put(entries.length, worthIt ? climb(scouted, prices, TOUCH_UP) : climb(start, prices, EFFORT));
     passedOver.push(start);
   }
   return crowded;

@@ -21,27 +21,33 @@ const MAX_LEADER_GAP = 6;
 /** Prices each player in each seat for the last of `teams` teams, by when `part` of every bid is due. */
 export type Pricer = (bids: readonly Bid[], teams: number, part: number) => BySeat;
 
-const WHIMS = 4096;
+/** On a strict schedule, two stars with equal bands fall due together. So each sways across this many teams. */
+const SWAY = 4;
+const CHANCES = 4096;
+
+/** 1 at a share of a half, and 0 at none and all, where a schedule has no room to sway. */
+const swayRoom = (percent: number) => (percent * (100 - percent)) / 2500;
 
 export function createPricer({ appeal, viceAppeals, whim }: Taste, held: BySeat, random: Random): Pricer {
   const players = held.member.length;
   const prices = zerosBySeat(players);
   const { member, captain, vice } = prices;
   // Reading a stretch of ready-made chance costs far less than drawing it afresh for every team.
-  const whims = Array.from({ length: WHIMS + 2 * players }, () => (random() - 0.5) * whim);
+  const chances = Array.from({ length: CHANCES + 3 * players }, () => random() - 0.5);
 
   return (bids, teams, part) => {
-    let next = Math.floor(random() * WHIMS);
+    let next = Math.floor(random() * CHANCES);
     for (let place = 0; place < players; place++) {
-      member[place] = appeal(place, held.member[place]!, teams) + whims[next++]!;
-      captain[place] = whims[next++]! / 8;
+      member[place] = appeal(place, held.member[place]!, teams) + chances[next++]! * whim;
+      captain[place] = (chances[next++]! * whim) / 8;
       vice[place] = (viceAppeals ? viceAppeals[place]! : 0) - captain[place]!;
     }
     for (let index = 0; index < bids.length; index++) {
-      const { seat, place, fewest, most, weight } = bids[index]!;
+      const { seat, place, min, max, fewest, most, weight } = bids[index]!;
       const others = held[seat][place]!;
-      const short = fewest * part - others;
-      const over = others + 1 - most * part;
+      const sway = seat === 'member' && part < 1 ? chances[next++]! * SWAY : 0;
+      const short = fewest * part + sway * swayRoom(min) - others;
+      const over = others + 1 - most * part - sway * swayRoom(max);
       const gap = (short > 0 ? short : 0) - (over > 0 ? over : 0);
       prices[seat][place]! += weight * (seat === 'member' ? gap : clamp(gap, -MAX_LEADER_GAP, MAX_LEADER_GAP));
     }

@@ -1,28 +1,21 @@
-import type { Player } from '../../records/match';
 import { TEAM_SIZE } from '../../rules/limits';
-import { CAPTAIN_MULTIPLIER, VC_MULTIPLIER } from '../../rules/scoring';
 import type { Work } from '../work';
 import { NEEDS_BOTH, NEEDS_CAPTAIN, NEEDS_VICE } from './cells';
 import type { Entry } from './entry';
 import { ROOT } from './graph';
 import { MaxHeap } from './heap';
+import type { BySeat } from './seats';
 import { fillTable, type Measure, type Space } from './space';
 
-/** What a player adds to a team under a multiplier. Whole numbers keep sums exact, so equal teams really tie. */
-export type Worth = (player: Player, multiplier: number) => number;
-
-const seatWorths = (player: Player, worth: Worth) => ({
-  plain: worth(player, 1),
-  asCaptain: worth(player, CAPTAIN_MULTIPLIER),
-  asVice: worth(player, VC_MULTIPLIER),
-});
+const seatWorths = ({ member, captain, vice }: BySeat) =>
+  member.map((plain, place) => ({ plain, asCaptain: plain + captain[place]!, asVice: plain + vice[place]! }));
 
 /** The worth of the best way to finish. */
-const bestFinish = (worth: Worth): Measure => ({
+const bestFinish = (worths: ReturnType<typeof seatWorths>): Measure => ({
   impossible: -Infinity,
   finished: 0,
-  filler({ player, mayCaptain, mayVice }, bests, next) {
-    const { plain, asCaptain, asVice } = seatWorths(player, worth);
+  filler({ mayCaptain, mayVice }, bests, next, place) {
+    const { plain, asCaptain, asVice } = worths[place]!;
     return (cell, leave, take, takeAsCaptain) => {
       for (let needs = 0; needs <= NEEDS_BOTH; needs++) {
         let best = next[take + needs]! + plain;
@@ -73,10 +66,10 @@ function entryOf(last: Taken | null): Entry {
 }
 
 /** Gives a function that hands out the teams of a space from the best down, then null. */
-export function* rankSpace(space: Space, worth: Worth): Work<() => Entry | null> {
+export function* rankSpace(space: Space, bySeat: BySeat): Work<() => Entry | null> {
   const { graph, cells } = space;
-  const bests = yield* fillTable(space, bestFinish(worth));
-  const worths = graph.map(({ entrant }) => seatWorths(entrant.player, worth));
+  const worths = seatWorths(bySeat);
+  const bests = yield* fillTable(space, bestFinish(worths));
   const waiting = new MaxHeap<Branch>();
 
   function branchAt(gained: number, place: number, node: number, spent: number, needs: number, taken: Taken | null) {

@@ -25,7 +25,7 @@ export interface Measure {
   /** The figure for a partial team that cannot be finished, and the one for a finished team. */
   impossible: number;
   finished: number;
-  filler: (entrant: Entrant, figures: Float64Array, next: Float64Array) => FillCell;
+  filler: (entrant: Entrant, figures: Float64Array, next: Float64Array, place: number) => FillCell;
 }
 
 const FIGURES_PER_STEP = 8192;
@@ -61,7 +61,7 @@ export function* fillTable(space: Space, { impossible, finished, filler }: Measu
   for (let place = graph.length - 1; place >= 0; place--) {
     const { entrant, take } = graph[place]!;
     const figures = new Float64Array(cells[place]!.size).fill(impossible, 0, CELL_SIZE);
-    const fill = filler(entrant, figures, next);
+    const fill = filler(entrant, figures, next, place);
     for (let node = ROOT; node < take.length;) {
       node = fillNodes(space, place, node, fill);
       yield 1 - (place + 1) / graph.length;

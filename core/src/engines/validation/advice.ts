@@ -5,6 +5,7 @@ import { relax, type TeamRules } from '../../rules/teamRules';
 import { counted, countedRole } from '../../rules/words';
 import { rankSpace } from '../space/ranking';
 import { rosterOf } from '../space/roster';
+import { worthsBySeat } from '../space/seats';
 import { buildSpace } from '../space/space';
 import type { Work } from '../work';
 import type { PlanProblem, PlanStep, Reading } from './problem';
@@ -59,7 +60,8 @@ const CHEAPEST = -1;
 /** The credits of the dearest or the cheapest team under some rules, or null when they allow none. */
 function* extremeCost({ pool, squad }: Reading, rules: TeamRules, sign: number): Work<number | null> {
   const roster = rosterOf(pool, rules, squad.match);
-  const nextBest = yield* rankSpace(yield* buildSpace(roster), ({ credits }) => sign * halfCredits(credits));
+  const worths = worthsBySeat(roster, ({ credits }) => sign * halfCredits(credits));
+  const nextBest = yield* rankSpace(yield* buildSpace(roster), worths);
   const entry = nextBest();
   return entry && sumCredits(entry.members.map((place) => roster.entrants[place]!.player));
 }
