@@ -46,7 +46,7 @@ export function MatchCard({ match, onPress, children }: Props) {
           <Txt kind="label">{fixtureName(match)}</Txt>
           <Txt kind="detail">
             {useSchedule(match)}
-            {status === 'upcoming' && ` · in ${timeLeft}`}
+            {status === 'upcoming' && ` · ${`in ${timeLeft}`.replaceAll(' ', '\u00a0')}`}
           </Txt>
           <Row wrap gap="xs" style={styles.apart}>
             <Row wrap gap="xs" style={styles.shrink}>
@@ -65,26 +65,20 @@ export function MatchCard({ match, onPress, children }: Props) {
 export function HeroCard({ match, onPress, children }: Props) {
   const status = useStatus(match);
   const timeLeft = useTimeLeft(match);
-  const side = (name: string) => (
-    <Stack fill gap="xs" style={styles.centre}>
-      <Monogram side={name} match={match} size={52} />
-      <Txt kind="label" centred aria-hidden style={styles.sideName}>
-        {name}
-      </Txt>
-    </Stack>
-  );
   return (
     <Card onPress={onPress}>
-      <Txt kind="detail" centred>
-        {[match.providerId, useSchedule(match)].filter(Boolean).join(' · ')}
-      </Txt>
-      <Row gap="xs" style={styles.sides}>
-        {side(match.teamA)}
-        <Stack gap="none" style={[styles.centre, styles.middle]}>
+      {match.providerId !== '' && (
+        <Txt kind="tag" colour="muted" centred>
+          {match.providerId}
+        </Txt>
+      )}
+      <Row style={styles.sides}>
+        <Monogram side={match.teamA} match={match} size={60} />
+        <Stack gap="none" style={styles.centre}>
           {status === 'upcoming' ? (
             <>
               <Txt kind="detail">Locks in</Txt>
-              <Txt kind="title" colour="accentText" style={styles.digits}>
+              <Txt kind="display" colour="accentText" maxFontSizeMultiplier={1} style={styles.digits}>
                 {timeLeft}
               </Txt>
             </>
@@ -92,8 +86,16 @@ export function HeroCard({ match, onPress, children }: Props) {
             <Pill {...STATUS_LOOKS[status]} />
           )}
         </Stack>
-        {side(match.teamB)}
+        <Monogram side={match.teamB} match={match} size={60} />
       </Row>
+      <Stack gap="none">
+        <Txt kind="heading" centred>
+          {fixtureName(match)}
+        </Txt>
+        <Txt kind="detail" centred>
+          {useSchedule(match)}
+        </Txt>
+      </Stack>
       {status === 'upcoming' && (
         <Row wrap gap="xs" style={styles.badges}>
           <LineupBadge match={match} />
@@ -107,10 +109,8 @@ export function HeroCard({ match, onPress, children }: Props) {
 const styles = StyleSheet.create({
   apart: { justifyContent: 'space-between' },
   shrink: { flexShrink: 1 },
-  sides: { alignItems: 'flex-start' },
-  sideName: { maxWidth: '100%' },
+  sides: { justifyContent: 'space-around' },
   centre: { alignItems: 'center' },
-  middle: { minHeight: 52, justifyContent: 'center' },
   digits: { fontVariant: ['tabular-nums'] },
   badges: { justifyContent: 'center' },
 });

@@ -5,7 +5,8 @@ import { useMatchData, type MatchData } from '../hooks/useMatchData';
 import type { ScreenProps, StackRoutes } from '../types/routes';
 import { initials, timeSpan } from './format';
 import { STATUS_LOOKS } from './MatchCards';
-import { Page, Screen, type ScreenFrameProps } from './Screen';
+import { Page } from './Page';
+import { Screen, type ScreenFrameProps } from './Screen';
 import { Waiting } from './States';
 import { Txt } from './Txt';
 

@@ -5,7 +5,7 @@ import type { Refresh } from '../hooks/useRefresh';
 import { Chip, FilterBar } from './Choices';
 import { Input } from './Input';
 import { Row } from './Layout';
-import { ListPage } from './Screen';
+import { ListPage } from './Page';
 import { EmptyCard } from './States';
 
 const ORDERS: { label: string; compare: (a: Player, b: Player) => number }[] = [

@@ -1,5 +1,5 @@
 import { isNotPlaying, type Fixture, type Player } from '@elevenfold/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../theme/metrics';
 import { Card } from './Card';
@@ -31,9 +31,10 @@ interface Props {
   touch?: TouchProps;
 }
 
-export function PlayerRow({ player, match, end, children, touch }: Props) {
-  const line = (
-    <Row gap="md">
+// A tap in the builder renders every visible row again, and this part of each has not changed.
+const PlayerFacts = memo(function PlayerFacts({ player, match }: Pick<Props, 'player' | 'match'>) {
+  return (
+    <>
       <Monogram side={player.realTeam} match={match} size={34} />
       <Stack fill gap="none">
         <Txt kind="label">{player.name}</Txt>
@@ -51,6 +52,14 @@ export function PlayerRow({ player, match, end, children, touch }: Props) {
           </Txt>
         )}
       </Stack>
+    </>
+  );
+});
+
+export function PlayerRow({ player, match, end, children, touch }: Props) {
+  const line = (
+    <Row gap="md">
+      <PlayerFacts player={player} match={match} />
       {end}
     </Row>
   );

@@ -15,7 +15,7 @@ import { MatchFrame } from './MatchFrame';
 import { LockedNotice } from './MatchNotices';
 import { ToggleRow } from './MenuRow';
 import { Notice } from './Notice';
-import { Page } from './Screen';
+import { Page } from './Page';
 import { Txt } from './Txt';
 
 const ruleNames = (rules: readonly RelaxableRule[]) => listOf(rules.map((rule) => RULE_NAMES[rule]));
@@ -56,8 +56,8 @@ export function ProposalFrame({ title, data: { match, squad, locked, actions }, 
   const [waivable, setWaivable] = useState<RelaxableRule[]>([]);
   const [applied, setApplied] = useState<(Proposal & { undo: () => void }) | null>(null);
   const settled = useDeferredValue(propose);
-  const { revisions = [], stuck = [] } =
-    useMemo(() => applied ?? settled(waivable), [applied, settled, waivable]) ?? {};
+  const proposal = useMemo(() => applied ?? settled(waivable), [applied, settled, waivable]);
+  const { revisions = [], stuck = [] } = proposal ?? {};
   const teams = counted(revisions.length, 'team');
   const relaxed = revisions
     .filter((revision) => revision.relaxed.length > revision.team.relaxed.length)

@@ -1,7 +1,8 @@
 import { isLocked, namesOnlyPlayersOf, sortByLabel, sortedBy, type Match, type Squad } from '@elevenfold/core';
 import type { Portfolio } from '@elevenfold/core/repair';
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useApp } from '../context/AppContext';
 import { useSession } from '../context/SessionContext';
@@ -29,12 +30,19 @@ const recordsOf = (book: Book, squad: Squad) => ({
   ),
 });
 
+/** A screen that lies under another keeps what it last showed, so that an edit costs only the screen in view. */
+function useWhileInView<T>(latest: T): T {
+  const [shown, setShown] = useState(latest);
+  if (useIsFocused() && shown !== latest) setShown(latest);
+  return shown;
+}
+
 export function useMatchData(matchId: string) {
   const { fixtures } = useApp();
   const { workspace } = useSession();
   const { library, sync } = workspace;
-  const squad = useStore(fixtures.state, ({ squads }) => squads[matchId]);
-  const book = useStore(library.state, ({ books }) => books[matchId]);
+  const squad = useWhileInView(useStore(fixtures.state, ({ squads }) => squads[matchId]));
+  const book = useWhileInView(useStore(library.state, ({ books }) => books[matchId]));
   const behind = useStore(
     library.state,
     ({ spines: { [matchId]: spine } }) => spine !== undefined && spine.cursor < spine.version,

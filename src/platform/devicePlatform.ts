@@ -7,7 +7,7 @@ import type { Platform } from './platform';
 
 const TOKEN_KEY = 'session';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL to the address of the API.');
 
 export const devicePlatform: Platform = {

@@ -2,7 +2,7 @@ import { counted, displayNameSchema } from '@elevenfold/core';
 import { INDEPENDENCE_STATEMENT } from '@elevenfold/core/api/account';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { Button, IconButton } from '../components/Button';
+import { IconButton } from '../components/Button';
 import { Card } from '../components/Card';
 import { Row, Stack } from '../components/Layout';
 import { MenuRow, ToggleRow } from '../components/MenuRow';
@@ -10,7 +10,8 @@ import { Disc } from '../components/Monogram';
 import { NameSheet } from '../components/NameSheet';
 import { PolicyLinks } from '../components/PolicyLinks';
 import { PrimeCard } from '../components/PrimeCard';
-import { Page, Screen } from '../components/Screen';
+import { Page } from '../components/Page';
+import { Screen } from '../components/Screen';
 import { Confirm } from '../components/Sheet';
 import { Txt } from '../components/Txt';
 import { useApp } from '../context/AppContext';
@@ -21,7 +22,8 @@ import { changeAccount } from '../services/accountService';
 import type { TabProps } from '../types/routes';
 
 export function AccountScreen({ navigation }: TabProps<'Account'>) {
-  const { api, sessions, platform } = useApp();
+  const { api, sessions, status, platform } = useApp();
+  const saveFailed = useStore(status, (state) => state.saveFailed);
   const { user, workspace } = useSession();
   const { colours } = useTheme();
   const alerts = useAlerts();
@@ -107,7 +109,11 @@ export function AccountScreen({ navigation }: TabProps<'Account'>) {
       {asking === 'signOut' && (
         <Confirm
           title={`${counted(unsynced, 'change has', 'changes have')} not synced`}
-          text="They stay on this phone and sync when you sign in here again. Until then they are not ranked, and your other devices do not have them."
+          text={
+            saveFailed
+              ? 'This phone could not save them, so signing out now would lose them.'
+              : 'They stay on this phone and sync when you sign in here again. Until then they are not ranked, and your other devices do not have them.'
+          }
           confirm={{ label: 'Sign out anyway', onPress: signOut }}
           keepLabel="Stay signed in"
           onClose={close}

@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { ChangeList } from '../components/ChangeList';
 import { Row } from '../components/Layout';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { EmptyCard } from '../components/States';
 import { Txt } from '../components/Txt';
 

@@ -10,7 +10,7 @@ import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame
 import { BatchSelect } from '../components/MatchSelects';
 import { CountPills } from '../components/Pill';
 import { selectionOf } from '../components/PlayerRow';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { ShareBar } from '../components/ShareBar';
 import { EmptyCard } from '../components/States';
 import { Txt } from '../components/Txt';

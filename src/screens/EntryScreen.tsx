@@ -9,7 +9,7 @@ import { percentOf } from '../components/format';
 import { Row, Stack } from '../components/Layout';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { ToggleRow } from '../components/MenuRow';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { ShareBar } from '../components/ShareBar';
 import { EmptyCard } from '../components/States';
 import { Touch } from '../components/Touch';

@@ -10,7 +10,7 @@ import { FilterBar, optionsOf } from '../components/Choices';
 import { Row } from '../components/Layout';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { FlaggedNotice } from '../components/MatchNotices';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { EmptyCard } from '../components/States';
 import { Txt } from '../components/Txt';
 import { useApp } from '../context/AppContext';

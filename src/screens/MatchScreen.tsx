@@ -1,5 +1,4 @@
 import { inspectTeams } from '@elevenfold/core/repair';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -22,8 +21,7 @@ export const MatchScreen = withMatch(function Match({ data, navigation }: MatchP
   const matchId = match.id;
   const refresh = useRefresh();
   const prime = useHasPrime();
-  const focused = useIsFocused();
-  const flags = useMemo(() => (focused ? inspectTeams(data) : null), [data, focused]);
+  const flags = useMemo(() => inspectTeams(data), [data]);
   const completed = match.status === 'completed';
 
   const footer = !locked && squad.players.length > 0 && (
@@ -41,7 +39,7 @@ export const MatchScreen = withMatch(function Match({ data, navigation }: MatchP
   const header = (
     <>
       <HeroCard match={match} />
-      {flags && <FlaggedNotice data={data} flags={flags} />}
+      <FlaggedNotice data={data} flags={flags} />
       {!locked && <StaleNotice match={match} />}
       {locked && !completed && <LockedNotice />}
       <Card>

@@ -8,7 +8,7 @@ import { LineupSummary } from '../components/LineupSummary';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { LockedNotice } from '../components/MatchNotices';
 import { PrimeCard } from '../components/PrimeCard';
-import { ListPage, Page } from '../components/Screen';
+import { ListPage, Page } from '../components/Page';
 import { EmptyCard, Waiting } from '../components/States';
 import { Txt } from '../components/Txt';
 import { useApp } from '../context/AppContext';

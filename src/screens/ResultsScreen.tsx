@@ -7,7 +7,7 @@ import { LineupSummary } from '../components/LineupSummary';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { Pitch } from '../components/Pitch';
 import { PlayerRow } from '../components/PlayerRow';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { Waiting } from '../components/States';
 import { Txt } from '../components/Txt';
 import { useResults } from '../hooks/useResults';

@@ -9,7 +9,7 @@ import { Logo, Wordmark } from '../components/Header';
 import { Stack } from '../components/Layout';
 import { Notice } from '../components/Notice';
 import { PolicyLinks } from '../components/PolicyLinks';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { ToastHost } from '../components/ToastHost';
 import { Txt } from '../components/Txt';
 import { useApp } from '../context/AppContext';

@@ -1,4 +1,4 @@
-import { defaultPlan, namesOnlyPlayersOf, planSchema, type Plan } from '@elevenfold/core';
+import { defaultPlan, namesOnlyPlayersOf, planSchema, type Plan, type Squad } from '@elevenfold/core';
 import { validatePlan } from '@elevenfold/core/engines';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
@@ -6,7 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { LockedNotice } from '../components/MatchNotices';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { useNote, type Note } from '../hooks/useNote';
 import { useToast } from '../hooks/useToast';
 import { BuilderFooter } from './strategy/BuilderFooter';
@@ -16,18 +16,21 @@ import { STEP_BODIES } from './strategy/stepBodies';
 import { STEPS, stepOf, type Step } from './strategy/steps';
 import { useGenerate } from './strategy/useGenerate';
 
-const draftSchema = z.object({ plan: planSchema, step: z.enum(STEPS) });
+const draftSchema = z.object({ plan: planSchema, step: z.enum(STEPS), xiAnnounced: z.boolean() });
+type Draft = z.infer<typeof draftSchema>;
 
-function Builder({
-  data,
-  route,
-  draft: { kept, keep },
-}: MatchProps<'Strategy'> & { draft: Note<z.infer<typeof draftSchema>> }) {
+/** A draft from before the announcement is narrowed to the XI, or it would make teams that need repair at once. */
+function openingPlan(draft: Draft | null, squad: Squad): Plan {
+  if (!draft || !namesOnlyPlayersOf(draft.plan, squad)) return defaultPlan(squad);
+  return squad.match.xiAnnounced && !draft.xiAnnounced ? { ...draft.plan, xiOnly: true } : draft.plan;
+}
+
+function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> & { draft: Note<Draft> }) {
   const { match, squad } = data;
   const { toast } = useToast();
   const { control, setValue, reset, handleSubmit } = useForm({
     resolver: zodResolver(planSchema),
-    defaultValues: kept && namesOnlyPlayersOf(kept.plan, squad) ? kept.plan : defaultPlan(squad),
+    defaultValues: openingPlan(kept, squad),
   });
   const plan = useWatch({ control }) as Plan;
   const [step, setStep] = useState<Step>(kept?.step ?? 'pool');
@@ -37,7 +40,8 @@ function Builder({
   const problems = useMemo(() => validatePlan(plan, squad), [plan, squad]);
   const blocking = problems.find((problem) => stepOf(problem) === step);
 
-  useEffect(() => keep({ plan, step }), [keep, plan, step]);
+  const [xiAnnounced] = useState(match.xiAnnounced);
+  useEffect(() => keep({ plan, step, xiAnnounced }), [keep, plan, step, xiAnnounced]);
 
   function change(choices: Partial<Plan>): void {
     for (const name of Object.keys(choices) as (keyof Plan)[]) setValue(name, choices[name]);

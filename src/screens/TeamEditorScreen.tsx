@@ -8,7 +8,7 @@ import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame
 import { LockedNotice } from '../components/MatchNotices';
 import { Notice } from '../components/Notice';
 import { Pitch } from '../components/Pitch';
-import { Page } from '../components/Screen';
+import { Page } from '../components/Page';
 import { Confirm } from '../components/Sheet';
 import { EmptyCard } from '../components/States';
 import { Txt } from '../components/Txt';

@@ -1,12 +1,13 @@
 import { counted, toggled, type Team } from '@elevenfold/core';
 import { inspectTeams } from '@elevenfold/core/repair';
 import { recordKey } from '@elevenfold/core/sync';
-import { useCallback, useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { Tick } from '../components/Choices';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { MenuRow } from '../components/MenuRow';
-import { ListPage } from '../components/Screen';
+import { ListPage } from '../components/Page';
 import { EmptyCard, Waiting } from '../components/States';
 import { useSession } from '../context/SessionContext';
 import { useRefresh } from '../hooks/useRefresh';
@@ -64,6 +65,10 @@ export const TeamListScreen = withMatch(function TeamList(props: MatchProps<'Tea
   const selected = shown.filter(({ id }) => ticked.has(id));
   const allSelected = selected.length === shown.length;
 
+  const list = useRef<FlashListRef<Team>>(null);
+  // A new filter or a new batch starts at its first team.
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [params]);
+
   const onOpen = useCallback(
     ({ id }: Team) => navigation.navigate('TeamEditor', { matchId, teamId: id }),
     [navigation, matchId],
@@ -113,8 +118,8 @@ export const TeamListScreen = withMatch(function TeamList(props: MatchProps<'Tea
       }
     >
       <ListPage
+        ref={list}
         {...refresh}
-        testID="team-list"
         header={header}
         data={shown}
         keyExtractor={({ id }) => id}

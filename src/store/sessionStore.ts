@@ -82,8 +82,7 @@ export function createSessionStore(base: Base, fixtures: FixtureStore, vault: To
     },
 
     async signIn(credentials: Credentials): Promise<void> {
-      const { token, serverTime, ...account } = await openSession(api, credentials);
-      clock.correct(serverTime);
+      const { token, serverTime, ...account } = await clock.follow(openSession(api, credentials));
       // The same identity under a new id means that its account was deleted while this device was away.
       const identityKey = KEYS.identity(account.user.authSubject);
       const formerId = await disk.read(identityKey, z.string());

@@ -67,8 +67,7 @@ export function createSyncRound({ api, clock }: Base, fixtures: FixtureStore, li
     pushSize = Math.min(SYNC_PAGE, pushSize * 2);
     if (isOver()) return;
 
-    const { holdings, matches, serverTime } = await fetchSummary(api, library.state.getState().since);
-    clock.correct(serverTime);
+    const { holdings, matches } = await clock.follow(fetchSummary(api, library.state.getState().since));
     if (matches.length > 0) fixtures.remember(matches);
     library.learn(holdings);
     for (const scope of scopesWhere((spine, name) => spine.cursor < spine.version && isWanted(name))) await pull(scope);

@@ -202,3 +202,12 @@ test('the lock takes hold on an open screen with no connection, and export still
   await tap(page, 'Copy');
   await expect(count(page, 'Exported')).toHaveText('5');
 });
+
+test('a draft from before the announcement makes teams from the XI alone', async ({ page, backend }) => {
+  const squad = await backend.moveOn((await startWithTeams(page, backend, 1)).squad, 'announce');
+  await visit(page, squad);
+  await see(page, 'XI announced');
+  await tap(page, 'New strategy');
+  await generate(page, 30);
+  expect((await storedTeams(page, backend)).slice(1).filter(isOut(squad))).toEqual([]);
+});

@@ -17,7 +17,7 @@ export async function accountFor(db: Queries, identity: Identity, now: Date): Pr
   const rows = await db
     .insert(users)
     .values({ ...identity, displayName: neutralName(), createdAt: now })
-    .onConflictDoUpdate({ target: users.authSubject, set: identity })
+    .onConflictDoUpdate({ target: users.authSubject, set: { createdAt: users.createdAt } })
     .returning({ id: users.id });
   return only(rows).id;
 }

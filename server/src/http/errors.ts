@@ -26,7 +26,9 @@ export function answerErrors(api: Api): void {
   api.setErrorHandler((err: FastifyError, request, reply) => {
     const { url, bodyLimit } = request.routeOptions;
     const refusal = asRefusal(err, bodyLimit);
-    if (!refusal) request.log.error({ err, route: `${request.method} ${url}` }, 'A request failed');
+    // A phone that hangs up halfway through a reply is no fault of ours.
+    if (!refusal && !request.socket.destroyed)
+      request.log.error({ err, route: `${request.method} ${url}` }, 'A request failed');
     const { statusCode, code, message, retryAfterSeconds } =
       refusal ?? new Refusal(500, 'server_error', 'Our server had a problem. Try again in a moment.');
     if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);

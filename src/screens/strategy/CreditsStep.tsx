@@ -2,7 +2,7 @@ import { BASE_LIMITS } from '@elevenfold/core';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Choices';
 import { Row } from '../../components/Layout';
-import { Page } from '../../components/Screen';
+import { Page } from '../../components/Page';
 import { StepperRow } from '../../components/Stepper';
 import { StepHeading } from './StepBar';
 import type { StepProps } from './steps';

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card';
 import { FilterBar, Tick } from '../../components/Choices';
 import { Stack } from '../../components/Layout';
 import { MenuRow, ToggleRow } from '../../components/MenuRow';
-import { Page } from '../../components/Screen';
+import { Page } from '../../components/Page';
 import { StepperRow } from '../../components/Stepper';
 import { MoreRules } from './MoreRules';
 import { PlanSummary } from './PlanSummary';

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { initials } from '../../components/format';
 import { Icon, type IconName } from '../../components/Icon';
 import { Sheet } from '../../components/Sheet';
 import { Txt } from '../../components/Txt';
@@ -63,7 +64,7 @@ export function QuickStartSheet({ plan, squad, onChoose, onClose }: Props) {
     },
     ...[squad.match.teamA, squad.match.teamB].map((side): Start => ({
       icon: 'flag-outline',
-      name: `Back ${side}`,
+      name: `Back ${initials(side)}`,
       about: 'Seven from this side',
       plan: () => backSide(squad, side),
     })),

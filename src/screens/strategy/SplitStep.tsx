@@ -1,7 +1,7 @@
 import { BASE_LIMITS, ROLES, TEAM_SIZE, countRoles, countedRole, eligiblePlayers } from '@elevenfold/core';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Layout';
-import { Page } from '../../components/Screen';
+import { Page } from '../../components/Page';
 import { Stepper, StepperRow } from '../../components/Stepper';
 import { Txt } from '../../components/Txt';
 import { StepHeading } from './StepBar';

@@ -1,6 +1,7 @@
 import { counted, exportStateOf } from '@elevenfold/core';
 import type { Flags } from '@elevenfold/core/repair';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { ToggleRow } from '../../components/MenuRow';
 import { FlaggedNotice, LockedNotice, StaleNotice } from '../../components/MatchNotices';
@@ -12,29 +13,42 @@ import type { MatchData } from '../../hooks/useMatchData';
 import { entriesWhere } from '../../store/book';
 import type { Navigation } from '../../types/routes';
 
+const NOTICES_SHOWN = 2;
+
+/** Where the batch that was just made falls short of its strategy. */
+function BatchNotice({ strategies }: Pick<MatchData, 'strategies'>) {
+  const { status } = useApp();
+  const lastBatch = useStore(status, (state) => state.lastBatch);
+  const [unfolded, setUnfolded] = useState(false);
+  const [headline, ...others] = lastBatch?.notices ?? [];
+  if (!headline || !strategies.some(({ id }) => id === lastBatch?.strategyId)) return null;
+  const shown = unfolded ? others : others.slice(0, NOTICES_SHOWN);
+  return (
+    <Notice
+      title={headline}
+      text={shown.join('\n')}
+      action={{ label: 'Got it', onPress: () => status.setState({ lastBatch: null }) }}
+      otherAction={
+        shown.length < others.length
+          ? { label: `Show ${others.length - shown.length} more`, onPress: () => setUnfolded(true) }
+          : undefined
+      }
+    />
+  );
+}
+
 /** Whatever about these teams needs the user's attention, most urgent first. */
 export function TeamNotices({ data, flags }: { data: MatchData; flags: ReadonlyMap<string, Flags> }) {
   const { match, teams, strategies, book, locked } = data;
-  const { status } = useApp();
   const { workspace } = useSession();
   const navigation = useNavigation<Navigation>();
   const alerts = useAlerts();
-  const lastBatch = useStore(status, (state) => state.lastBatch);
-  const [headline, ...others] = strategies.some(({ id }) => id === lastBatch?.strategyId)
-    ? (lastBatch?.notices ?? [])
-    : [];
   const changed = teams.filter((team) => exportStateOf(team) === 'changed').length;
   const refused = entriesWhere(book, (entry) => entry.refusal);
 
   return (
     <>
-      {headline !== undefined && (
-        <Notice
-          title={headline}
-          text={others.join('\n')}
-          action={{ label: 'Got it', onPress: () => status.setState({ lastBatch: null }) }}
-        />
-      )}
+      <BatchNotice strategies={strategies} />
       <FlaggedNotice data={data} flags={flags} />
       {changed > 0 && (
         <Notice
