@@ -16,7 +16,7 @@ const STYLE = `
   body { max-width: 44rem; margin: 0 auto; padding: 16px; background: #2b0540; color: #fff; font: 15px/1.5 system-ui }
   section { margin: 12px 0; padding: 4px 16px 12px; border: 1px solid #4d1670; border-radius: 16px; background: #3a0a57 }
   div { display: flex; flex-wrap: wrap; gap: 8px; align-items: center; padding: 6px 0 }
-  div > span { flex: 1 1 12rem } a, b { color: #da9306 } a { margin-right: 16px } h2 { font-size: 17px }
+  div > span { flex: 1 1 15rem } a, b { color: #da9306 } a { margin-right: 16px } h2 { font-size: 17px }
   button { min-height: 44px; padding: 0 14px; border: 0; border-radius: 10px; background: #4d1670; color: #fff; font: inherit }
   button[aria-pressed=true] { background: #da9306; color: #2b0540 }`;
 

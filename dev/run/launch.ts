@@ -36,7 +36,11 @@ export async function launch(start: (addresses: Addresses, box: CodeBox) => Prom
   );
 
   const lines = [
-    ...Object.entries({ ...backend.links, 'Dev page': `${backend.url}/dev` }),
+    ...Object.entries({
+      ...backend.links,
+      'Dev page': `${backend.url}/dev`,
+      ...(lan && { 'Expo Go': `exp://${addresses.host}:${addresses.appPort}` }),
+    }),
     ...Object.values(LOGINS).map(({ email, about }) => ['Test login', `${email} (${about})`] as const),
   ].map(([name, value]) => `  ${name.padEnd(12)}${value}`);
   console.log(['', 'Elevenfold is running. Sign-in codes appear here. Ctrl-C stops it.', '', ...lines, ''].join('\n'));

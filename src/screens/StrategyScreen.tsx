@@ -1,7 +1,7 @@
 import { defaultPlan, namesOnlyPlayersOf, planSchema, type Plan, type Squad } from '@elevenfold/core';
 import { validatePlan } from '@elevenfold/core/engines';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
@@ -54,7 +54,8 @@ function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> 
     if (plan.captainWeights.length > 0) toast(`Now using “${name}”`, () => reset(plan));
   }
 
-  const Body = STEP_BODIES[step];
+  // The step bar answers a tap at once, and the step's long list follows.
+  const Body = STEP_BODIES[useDeferredValue(step)];
   const generate = () => void handleSubmit((valid) => generation.start(valid, replacing))();
   return (
     <MatchFrame

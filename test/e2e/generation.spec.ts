@@ -55,6 +55,7 @@ test('two fixed players are in every team @check-03', async ({ page, backend }) 
   const squad = await openBuilder(page, backend);
   const fixed = favourites(squad).slice(20, 22);
   await tap(page, 'Next');
+  await see(page, 'Players in every team');
   await tick(page, fixed);
   await nameLeaders(page, favourites(squad).slice(0, 2));
   await generate(page, 20);
@@ -66,6 +67,7 @@ test('two fixed players are in every team @check-03', async ({ page, backend }) 
 test('an eighth fixed player blocks the step @check-04', async ({ page, backend }) => {
   const squad = await openBuilder(page, backend);
   await tap(page, 'Next');
+  await see(page, 'Players in every team');
   await tick(page, favourites(squad).slice(4, 12));
   await see(page, /^At most 7 fixed players$/);
   await expect(button(page, 'Next')).toBeDisabled();

@@ -45,7 +45,13 @@ export async function signIn(page, backend, email = newAddress()) {
 
 export const visit = (page, { match }, path = '') => page.goto(`/match/${match.id}${path}`);
 
-export const step = (page, number) => page.getByRole('tab', { name: `Step ${number}` }).click();
+export async function step(page, number) {
+  const tab = page.getByRole('tab', { name: `Step ${number}` });
+  await tab.click();
+  await page
+    .getByRole('heading', { name: (await tab.getAttribute('aria-label')).split(': ')[1], exact: true })
+    .waitFor();
+}
 
 export async function nameLeaders(page, captains, viceCaptains = []) {
   await step(page, 3);

@@ -21,7 +21,7 @@ function distinctName(player: Player, players: readonly Player[]): string {
   return told.length > 0 ? `${player.name} (${told.join(', ')})` : player.name;
 }
 
-const surname = ({ name }: Player) => name.slice(name.lastIndexOf(' ') + 1);
+const surname = ({ name }: Player) => / ((?:(?:al|de|der|du|ul|ur|van) )*\S+)$/i.exec(name)?.[1] ?? name;
 const withInitial = (player: Player) =>
   player.name.includes(' ') ? `${[...player.name][0]} ${surname(player)}` : player.name;
 

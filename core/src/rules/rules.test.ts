@@ -114,3 +114,9 @@ test('no two players share a name, long or short', () => {
     ),
   );
 });
+
+test('a short name keeps the particles of its surname', () => {
+  const names = ['Pieter van der Berg', 'Jan de Wet', 'Dev Nair', 'Tejas'];
+  const named = sampleSquad({ size: 4, player: (slot) => ({ name: names[slot] }) });
+  expect(named.players.map(({ id }) => shortNameOf(id, named))).toEqual(['van der Berg', 'de Wet', 'Nair', 'Tejas']);
+});
