@@ -27,6 +27,7 @@ test('a mistyped address or code is explained beside its field', async ({ page, 
   await page.getByLabel('6-digit code').fill(backend.codeFor(email) === '000000' ? '000001' : '000000');
   await tap(page, 'Sign in');
   await see(page, 'That code is wrong or has expired');
+  await see(page, UNAVAILABLE);
 });
 
 test('a sign-in that gets no answer gives up with the toast', async ({ page }) => {

@@ -12,12 +12,12 @@ import { messageOf, useToast } from '../../hooks/useToast';
 import { requestCode } from '../../services/authService';
 import { useUnavailable } from './useUnavailable';
 
-/** What the user can put right goes beside the field. Anything but a mistyped code also gets the toast. */
+/** Every refusal gets the toast. What the user can put right also goes beside the field. */
 function useRefusal(showInField: (message: string) => void) {
   const unavailable = useUnavailable();
   return (error: unknown) => {
     if (hasCode(error, 'wrong_code') || hasCode(error, 'too_frequent')) showInField(messageOf(error));
-    if (!hasCode(error, 'wrong_code')) unavailable();
+    unavailable();
   };
 }
 
