@@ -2,7 +2,6 @@ import { exportStateOf, listOf, shortNameOf } from '@elevenfold/core';
 import { orderForEntry } from '@elevenfold/core/insight';
 import * as Haptics from 'expo-haptics';
 import { useMemo, useState } from 'react';
-import { z } from 'zod';
 import { Button, IconButton } from '../components/Button';
 import { Tick } from '../components/Choices';
 import { percentOf } from '../components/format';
@@ -16,16 +15,13 @@ import { Touch } from '../components/Touch';
 import { Txt } from '../components/Txt';
 import { useChosenTeams } from '../hooks/useChosenTeams';
 import { useNote, type Note } from '../hooks/useNote';
+import type { Notes } from '../store/notes';
 import { EntrySheet } from './teams/EntrySheet';
 
-/** `order` is set when teams go by fewest changes. It is kept, so that no edit or sync reshuffles a run. */
-const placeSchema = z.object({ teamId: z.string().optional(), order: z.array(z.string()).nullable() });
-type Place = z.infer<typeof placeSchema>;
-
-function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<Place> }) {
+function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<'entry'> }) {
   const { match, squad, actions } = data;
   const chosen = useChosenTeams(data.teams, route.params.teamIds);
-  const [place, setPlace] = useState<Place>(note.kept ?? { order: null });
+  const [place, setPlace] = useState<Notes['entry']>(note.kept ?? { order: null });
   const teams = useMemo(() => {
     const byId = new Map(chosen.map((team) => [team.id, team]));
     return [...new Set([...(place.order ?? []).flatMap((id) => byId.get(id) ?? []), ...chosen])];
@@ -45,7 +41,7 @@ function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<Place> })
       </MatchFrame>
     );
 
-  const move = (to: Place) => {
+  const move = (to: Notes['entry']) => {
     setPlace(to);
     note.keep(to);
   };
@@ -132,6 +128,6 @@ function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<Place> })
 }
 
 export const EntryScreen = withMatch(function Entry(props: MatchProps<'Entry'>) {
-  const note = useNote(props.data.match.id, 'entry', placeSchema);
+  const note = useNote(props.data.match.id, 'entry');
   return note ? <Run {...props} note={note} /> : <MatchFrame title="Entry mode" match={props.data.match} />;
 });

@@ -2,18 +2,23 @@ import { nameOf, toggled, type RelaxableRule } from '@elevenfold/core';
 import { proposeRepair } from '@elevenfold/core/repair';
 import { useCallback, useState } from 'react';
 import { Card } from '../components/Card';
-import { withMatch, type MatchProps } from '../components/MatchFrame';
+import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { ToggleRow } from '../components/MenuRow';
 import { ProposalFrame } from '../components/ProposalFrame';
 import { EmptyCard } from '../components/States';
+import { useNote, type Note } from '../hooks/useNote';
 
-export const RepairScreen = withMatch(function Repair({ data }: MatchProps<'Repair'>) {
+function Repair({ data, note }: MatchProps<'Repair'> & { note: Note<'substitutes'> }) {
   const { squad, teams } = data;
-  const [keepIds, setKeepIds] = useState<string[]>([]);
+  const [keepIds, setKeepIds] = useState(note.kept ?? []);
   const propose = useCallback(
     (waivable: RelaxableRule[]) => proposeRepair(data, { keepIds, waivable }),
     [data, keepIds],
   );
+  const choose = (ids: string[]) => {
+    setKeepIds(ids);
+    note.keep(ids);
+  };
   const substitutes = squad.players.filter(
     ({ id, substitute }) => substitute && teams.some((team) => team.playerIds.includes(id)),
   );
@@ -38,11 +43,16 @@ export const RepairScreen = withMatch(function Repair({ data }: MatchProps<'Repa
               key={id}
               label={`Keep ${nameOf(id, squad)}`}
               on={keepIds.includes(id)}
-              onChange={() => setKeepIds(toggled(keepIds, id))}
+              onChange={() => choose(toggled(keepIds, id))}
             />
           ))}
         </Card>
       )}
     </ProposalFrame>
   );
+}
+
+export const RepairScreen = withMatch(function RepairWithNote(props: MatchProps<'Repair'>) {
+  const note = useNote(props.data.match.id, 'substitutes');
+  return note ? <Repair {...props} note={note} /> : <MatchFrame title="Auto-replace" match={props.data.match} />;
 });

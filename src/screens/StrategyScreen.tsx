@@ -3,12 +3,12 @@ import { validatePlan } from '@elevenfold/core/engines';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { LockedNotice } from '../components/MatchNotices';
 import { Page } from '../components/Page';
 import { useNote, type Note } from '../hooks/useNote';
 import { useToast } from '../hooks/useToast';
+import type { Notes } from '../store/notes';
 import { BuilderFooter } from './strategy/BuilderFooter';
 import { QuickStartSheet } from './strategy/QuickStartSheet';
 import { StepBar } from './strategy/StepBar';
@@ -16,16 +16,13 @@ import { STEP_BODIES } from './strategy/stepBodies';
 import { STEPS, stepOf, type Step } from './strategy/steps';
 import { useGenerate } from './strategy/useGenerate';
 
-const draftSchema = z.object({ plan: planSchema, step: z.enum(STEPS), xiAnnounced: z.boolean() });
-type Draft = z.infer<typeof draftSchema>;
-
 /** A draft from before the announcement is narrowed to the XI, or it would make teams that need repair at once. */
-function openingPlan(draft: Draft | null, squad: Squad): Plan {
+function openingPlan(draft: Notes['draft'] | null, squad: Squad): Plan {
   if (!draft || !namesOnlyPlayersOf(draft.plan, squad)) return defaultPlan(squad);
   return squad.match.xiAnnounced && !draft.xiAnnounced ? { ...draft.plan, xiOnly: true } : draft.plan;
 }
 
-function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> & { draft: Note<Draft> }) {
+function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> & { draft: Note<'draft'> }) {
   const { match, squad } = data;
   const { toast } = useToast();
   const { control, setValue, reset, handleSubmit } = useForm({
@@ -81,7 +78,7 @@ function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> 
 
 export const StrategyScreen = withMatch(function Strategy(props: MatchProps<'Strategy'>) {
   const { match, locked } = props.data;
-  const draft = useNote(match.id, 'draft', draftSchema);
+  const draft = useNote(match.id, 'draft');
   if (draft && !locked) return <Builder {...props} draft={draft} />;
   return (
     <MatchFrame title="New strategy" match={match}>

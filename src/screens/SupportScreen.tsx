@@ -5,7 +5,6 @@ import Constants from 'expo-constants';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { z } from 'zod';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { calendarDate } from '../components/format';
@@ -31,7 +30,7 @@ const STATUSES: Record<Ticket['status'], { label: string; colour: Colour }> = {
   closed: { label: 'Closed', colour: 'muted' },
 };
 
-function TicketForm({ draft: { kept, keep }, onSent }: { draft: Note<string>; onSent: () => void }) {
+function TicketForm({ draft: { kept, keep }, onSent }: { draft: Note<'support'>; onSent: () => void }) {
   const { api, newId } = useApp();
   const { toast } = useToast();
   const ticketWith = (message: string) => ({ id: newId(), message, appVersion: APP_VERSION });
@@ -66,7 +65,7 @@ function TicketForm({ draft: { kept, keep }, onSent }: { draft: Note<string>; on
 }
 
 export function SupportScreen() {
-  const draft = useNote(ACCOUNT_SCOPE, 'support', z.string());
+  const draft = useNote(ACCOUNT_SCOPE, 'support');
   const { data: tickets, error, refetch } = useOnline(['tickets'], fetchTickets);
   return (
     <Screen title="Support">

@@ -18,7 +18,7 @@ export { expect };
 const HOST = '127.0.0.1';
 
 /** Points a browser context at the API, and collects what its pages throw. */
-export async function prepare(context, apiUrl, thrown = []) {
+async function prepare(context, apiUrl, thrown = []) {
   await context.addInitScript((url) => void (globalThis.ELEVENFOLD_API_URL = url), apiUrl);
   context.on('weberror', (failure) => thrown.push(failure.error().stack));
 }

@@ -145,6 +145,22 @@ test('a dropped fixed player is replaced only once the user relaxes that rule', 
   expect(teams[0].relaxed).toEqual(['fixed']);
 });
 
+test('a substitute whom the user keeps is still kept on the next visit', async ({ page, backend }) => {
+  const started = await startWithTeams(page, backend);
+  const squad = await backend.moveOn(started.squad, 'announce');
+  const before = await storedTeams(page, backend);
+  const kept = squad.players.find((player) => player.substitute && holding(before, player).length > 0);
+  const keep = page.getByRole('switch', { name: `Keep ${kept.name}` });
+
+  await visit(page, squad, '/repair');
+  await keep.click();
+  await tap(page, /^Apply to/);
+  expect(holding(await storedTeams(page, backend), kept)).toHaveLength(holding(before, kept).length);
+  await page.reload();
+  await expect(keep).toBeChecked();
+  await see(page, 'Nothing to repair');
+});
+
 test('three selected teams reach the share sheet as three blocks @check-08', async ({ page, backend }) => {
   await startWithTeams(page, backend, 5);
   for (const label of [1, 2, 3]) await page.getByRole('checkbox', { name: `Select team ${label}` }).click();

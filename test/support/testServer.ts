@@ -49,9 +49,9 @@ export function teamFor(
 
 /**
  * The real server on a scratch database, with mail and logs kept in memory and a clock that can be moved on. Jobs
- * wait for `runJobs`. `overrides` replaces parts of the server's context.
+ * wait for `runJobs`. `beforeMigration` gets the empty database, and `overrides` replaces parts of the server's context.
  */
-export async function startTestServer({ trustedProxies = [], ...overrides } = {}) {
+export async function startTestServer({ trustedProxies = [], beforeMigration = undefined, ...overrides } = {}) {
   const database = await createScratchDatabase();
   const mails = [];
   const logLines = [];
@@ -69,6 +69,7 @@ export async function startTestServer({ trustedProxies = [], ...overrides } = {}
     social: null,
     ...overrides,
   };
+  await beforeMigration?.(context.db);
   await migrate(context.db, log);
   const api = createApi(log, trustedProxies);
   api.addHook('onRoute', ({ method, url }) => routes.push(...[method].flat().map((verb) => `${verb} ${url}`)));

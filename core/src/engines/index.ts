@@ -1,8 +1,7 @@
 export { countTeams, type TeamCount } from './countTeams';
-export { findDreamTeam, type DreamTeam } from './dreamTeam';
-export { generateTeams, type Batch, type BatchRequest } from './generateTeams';
-export { createRandom, type Random } from './random';
+export { findDreamTeam } from './dreamTeam';
+export { generateTeams, type Batch } from './generateTeams';
+export { createRandom } from './random';
 export { usesShares } from './shares/quotas';
-export type { PlanProblem, PlanStep } from './validation/problem';
+export { PLAN_STEPS, type PlanProblem } from './validation/problem';
 export { validatePlan } from './validation/validatePlan';
-export type { RunOptions } from './work';

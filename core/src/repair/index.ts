@@ -5,4 +5,3 @@ export type { Revision } from './placements';
 export * from './proposals';
 export { RULE_NAMES } from './reasons';
 export type { Proposal, Stuck } from './refitter';
-export type { Seat } from './spread';

@@ -30,7 +30,9 @@ function proposeForAll(
 export function proposeRepair(portfolio: Portfolio, choices: Leeway & { keepIds?: readonly string[] } = {}): Proposal {
   const { squad, teams } = portfolio;
   const outIds = squad.players
-    .filter((player) => isNotPlaying(player, squad.match) && !choices.keepIds?.includes(player.id))
+    .filter(
+      (player) => isNotPlaying(player, squad.match) && !(player.substitute && choices.keepIds?.includes(player.id)),
+    )
     .map(({ id }) => id);
   const flagged = inspectTeams(portfolio);
   const broken = teams.filter((team) => {

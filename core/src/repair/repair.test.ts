@@ -103,12 +103,12 @@ test('it offers to relax the captains when all are dropped, and the pool when it
   expect(inspectTeams(applied(dry, proposeRepair(dry, { waivable: ['pool'] }))).size).toBe(0);
 });
 
-test('a substitute can be kept, and is never brought in', async () => {
+test('only a substitute can be kept, and he is never brought in', async () => {
   const portfolio = {
     ...(await portfolioOf({ count: 60 })),
     squad: announced([20, 21], (slot) => ({ substitute: slot === 21 })),
   };
-  const after = applied(portfolio, proposeRepair(portfolio, { keepIds: ['p21'] }));
+  const after = applied(portfolio, proposeRepair(portfolio, { keepIds: ['p20', 'p21'] }));
   expect(holders(after, 'p20')).toEqual([]);
   expect(holders(after, 'p21').map(({ id }) => id)).toEqual(holders(portfolio, 'p21').map(({ id }) => id));
 });

@@ -1,8 +1,9 @@
 import { eligiblePlayers, type Plan, type Player, type Squad } from '@elevenfold/core';
 import type { PlanProblem } from '@elevenfold/core/engines';
 import type { MatchData } from '../../hooks/useMatchData';
+import { builderStepSchema } from '../../store/notes';
 
-export const STEPS = ['pool', 'fixed', 'leaders', 'split', 'credits', 'bands', 'engine'] as const;
+export const STEPS = builderStepSchema.options;
 export type Step = (typeof STEPS)[number];
 
 export const STEP_NAMES: Record<Step, string> = {
