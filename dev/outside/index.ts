@@ -4,8 +4,6 @@ import { recordingSender, type SentAlert } from './alerts';
 import { startIdentityProvider } from './identityProvider';
 import { STAND_IN_STORE, standInChecker } from './receipts';
 
-export type { SentAlert };
-
 export interface Outside extends Pick<Context, 'pushSenders' | 'purchaseCheckers' | 'social'> {
   /** Grows as alerts are sent. */
   alerts: SentAlert[];

@@ -31,7 +31,7 @@ export const EmptyCard = ({
   </Card>
 );
 
-export const Spinner = () => (
+const Spinner = () => (
   <ActivityIndicator aria-label="Loading" size="large" color={useTheme().colours.accentText} style={styles.spinner} />
 );
 

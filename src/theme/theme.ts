@@ -30,5 +30,3 @@ export function buildTheme(
     },
   };
 }
-
-export type Theme = ReturnType<typeof buildTheme>;

@@ -39,4 +39,3 @@ export const leaderboardReplySchema = z.object({
   /** The `after` of the next page. */
   next: z.int().nullable(),
 });
-export type LeaderboardPage = z.infer<typeof leaderboardReplySchema>;

@@ -4,7 +4,7 @@ import { matchSchema, playerSchema } from '../records/match';
 import { MAX_SQUAD } from '../rules/limits';
 
 export const FIXTURES_PAGE = 50;
-export const MAX_POINTS = 2000;
+const MAX_POINTS = 2000;
 
 const fixtureFields = matchSchema.omit({ id: true, status: true, xiAnnounced: true });
 

@@ -6,7 +6,7 @@ export const FORMATS = ['T20', 'ODI', 'Test', 'T10'] as const;
 export const MATCH_STATUSES = ['upcoming', 'live', 'completed', 'abandoned'] as const;
 export type MatchStatus = (typeof MATCH_STATUSES)[number];
 
-export const sideSchema = lineSchema('The side', 1, 40);
+const sideSchema = lineSchema('The side', 1, 40);
 
 export const matchSchema = z.object({
   id: idSchema,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, lineSchema, syncedShape } from './common';
 
-export const THEMES = ['system', 'light', 'dark'] as const;
+const THEMES = ['system', 'light', 'dark'] as const;
 export const ACCENTS = ['gold', 'coral', 'mint', 'sky', 'rose', 'lilac'] as const;
-export const FONT_FAMILIES = ['system', 'serif', 'rounded'] as const;
+const FONT_FAMILIES = ['system', 'serif', 'rounded'] as const;
 export const FONT_SCALE = { min: 0.9, max: 1.3 } as const;
 
 export const preferencesSchema = z.object({
@@ -26,7 +26,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
 /** Each user has one settings record, under this id. */
 export const SETTINGS_ID = 'settings';
 export const settingsSchema = preferencesSchema.extend({ ...syncedShape, id: z.literal(SETTINGS_ID) });
-export type Settings = z.infer<typeof settingsSchema>;
 
 export const displayNameSchema = lineSchema('Your name', 2, 24);
 

@@ -1,6 +1,6 @@
 import type { Lineup, Team } from '../records/team';
 
-export const elevenKey = (lineup: Pick<Lineup, 'playerIds'>): string => [...lineup.playerIds].sort().join();
+const elevenKey = (lineup: Pick<Lineup, 'playerIds'>): string => [...lineup.playerIds].sort().join();
 
 /** Two teams are duplicates when their keys match: the same eleven, captain and vice-captain. */
 export const lineupKey = (lineup: Lineup): string => `${lineup.captainId}/${lineup.vcId}/${elevenKey(lineup)}`;

@@ -9,7 +9,7 @@ import { keepTeam, type Kept } from './kept';
 import { mergeChanges } from './merge';
 
 /** Per user and scope. They are well above what the app allows, so two offline devices cannot trip them. */
-export const HARD_CAPS: Record<RecordKind, number> = { team: 10_000, strategy: 2_000, preset: 200, settings: 1 };
+const HARD_CAPS: Record<RecordKind, number> = { team: 10_000, strategy: 2_000, preset: 200, settings: 1 };
 const HARD_CAP_WITH_MARKERS = 100_000;
 
 export const REFUSAL_CODES = ['malformed', 'not_yours', 'locked', 'too_many'] as const;

@@ -1,4 +1,4 @@
-export { inTransaction, type Desk } from './change';
+export type { Desk } from './change';
 export { createFixture, findTwin, updateFixture } from './fixtures';
 export { announceXI } from './lineups';
 export { abandonMatch, completeMatch } from './outcomes';

@@ -16,7 +16,7 @@ type Purchase = typeof purchases.$inferSelect;
 const CHECK_GAP_MS = { least: 60_000, most: 12 * 3_600_000 };
 
 /** Twice a day for refunds, at the moment of renewal, and then at doubling gaps in case the payment is late. */
-export function nextCheck(endsAt: Date, now: Date): Date {
+function nextCheck(endsAt: Date, now: Date): Date {
   const distance = Math.abs(endsAt.getTime() - now.getTime());
   return new Date(now.getTime() + Math.min(Math.max(distance, CHECK_GAP_MS.least), CHECK_GAP_MS.most));
 }

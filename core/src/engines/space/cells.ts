@@ -10,7 +10,7 @@ export const NEEDS_VICE = 2;
 export const NEEDS_BOTH = 3;
 export const CELL_SIZE = 4;
 /** The first cell of every layer stands for all partial teams that cannot be finished. */
-export const NO_CELL = 0;
+const NO_CELL = 0;
 
 /** Where one layer's figures lie in a table: a cell for each node and each sum spent that can make a difference. */
 export interface Cells {

@@ -3,7 +3,7 @@ import type { Entrant, Roster } from './roster';
 import { BROKEN, LEAVE, START, TAKE, TAKE_AS_CAPTAIN, advance, decisionsOf, type Decision, type Move } from './states';
 
 /** Node 0 of every layer is a dead end. */
-export const DEAD = 0;
+const DEAD = 0;
 /** The empty team in the first layer, and the finished team in the last. */
 export const ROOT = 1;
 
