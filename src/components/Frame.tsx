@@ -4,8 +4,20 @@ import { Component, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
 import { SPACE } from '../theme/metrics';
 import { EmptyCard } from './States';
+
+const Failure = ({ onRestart }: { onRestart: () => void }) => (
+  <View style={[styles.failure, { backgroundColor: useTheme().colours.page }]}>
+    <EmptyCard
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      text="Your saved teams are still here."
+      action={{ label: 'Start again', onPress: onRestart }}
+    />
+  </View>
+);
 
 /** The app's outermost view. If anything inside it fails to render, it offers to start again from what is stored. */
 export class Frame extends Component<PropsWithChildren, { failed: boolean }> {
@@ -16,19 +28,11 @@ export class Frame extends Component<PropsWithChildren, { failed: boolean }> {
   override componentDidCatch = () => SplashScreen.hide();
 
   override render() {
-    const restart = { label: 'Start again', onPress: () => this.setState({ failed: false }) };
     return (
       <GestureHandlerRootView>
         <StatusBar style="light" />
         {this.state.failed ? (
-          <View style={styles.failure}>
-            <EmptyCard
-              icon="alert-circle-outline"
-              title="Something went wrong"
-              text="Your saved teams are still here."
-              action={restart}
-            />
-          </View>
+          <Failure onRestart={() => this.setState({ failed: false })} />
         ) : (
           <SafeAreaProvider>{this.props.children}</SafeAreaProvider>
         )}

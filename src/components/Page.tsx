@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { Activity, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { Freeze } from 'react-freeze';
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
 import { SPACE } from '../theme/metrics';
@@ -25,10 +26,12 @@ export const Page = ({ children }: PropsWithChildren) => (
 
 const Gap = () => <View style={styles.gap} />;
 
-// A row that has just been removed can still report a size of zero, and FlashList throws on that.
-const Cell = ({ onLayout, ...props }: ViewProps) => (
-  <View {...props} onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)} />
-);
+/** A row's size can arrive after the row has moved or gone, and FlashList throws on a size for a place that it lacks. */
+function Cell({ onLayout, ...props }: ViewProps) {
+  const report = useRef<ViewProps['onLayout']>(null);
+  useImperativeHandle(report, () => onLayout, [onLayout]);
+  return <View {...props} onLayout={(event) => event.nativeEvent.layout.width > 0 && report.current?.(event)} />;
+}
 
 const NO_ANCHOR = { disabled: true };
 
@@ -38,9 +41,10 @@ export function ListPage<Item>({
   ...list
 }: FlashListProps<Item> & { header?: ReactNode; ref?: Ref<FlashListRef<Item>> }) {
   // In a browser the rows of a covered screen have no height, and the list would draw them all to fill itself.
+  // React's Activity will not do: it cleans up effects, after which FlashList throws on fewer rows.
   const paused = !useIsFocused() && IN_BROWSER;
   return (
-    <Activity mode={paused ? 'hidden' : 'visible'}>
+    <Freeze freeze={paused}>
       <FlashList
         {...SCROLLER}
         contentContainerStyle={styles.list}
@@ -51,7 +55,7 @@ export function ListPage<Item>({
         onScrollBeginDrag={() => Keyboard.dismiss()}
         {...list}
       />
-    </Activity>
+    </Freeze>
   );
 }
 

@@ -21,6 +21,8 @@ const HOST = '127.0.0.1';
 async function prepare(context, apiUrl, thrown = []) {
   await context.addInitScript((url) => void (globalThis.ELEVENFOLD_API_URL = url), apiUrl);
   context.on('weberror', (failure) => thrown.push(failure.error().stack));
+  // What the app's error boundary catches only reaches the console.
+  context.on('console', (message) => /^\w*Error: /.test(message.text()) && thrown.push(message.text()));
 }
 
 export const test = base.extend({

@@ -160,3 +160,20 @@ test('the list filters and sorts, and a swipe deletes with undo', async ({ page,
   await tap(page, 'By projection');
   await expect.poll(topmost).toContain(`${Math.max(...led.map((team) => team.credits))} cr`);
 });
+
+test('a list outlasts being shortened while its rows are still being measured', async ({ page, backend }) => {
+  const squad = await openBuilder(page, backend);
+  const tabs = ['WK', 'All', 'AR', 'All', 'WK'].map((name) =>
+    page.getByRole('radio', { name, exact: true }).elementHandle(),
+  );
+  await page.evaluate(
+    async (round) => {
+      for (const tab of [...round, ...round, ...round]) {
+        tab.click();
+        await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+      }
+    },
+    await Promise.all(tabs),
+  );
+  await expect(page.getByRole('checkbox')).toHaveCount(squad.players.filter(({ role }) => role === 'WK').length);
+});

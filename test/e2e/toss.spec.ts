@@ -1,5 +1,6 @@
 import { checkLineup, lineupKey, playersOf } from '@elevenfold/core';
-import { updateFixture } from '@elevenfold/server/desk/index';
+import { announceXI, updateFixture } from '@elevenfold/server/desk/index';
+import { teamSheets } from '../../dev/league/fixtures';
 import { expect, test } from './fixtures';
 import {
   button,
@@ -145,11 +146,30 @@ test('a dropped fixed player is replaced only once the user relaxes that rule', 
   expect(teams[0].relaxed).toEqual(['fixed']);
 });
 
-test('a substitute whom the user keeps is still kept on the next visit', async ({ page, backend }) => {
+test('a list that a repair emptied or shortened is up to date on the way back', async ({ page, backend }) => {
   const started = await startWithTeams(page, backend);
-  const squad = await backend.moveOn(started.squad, 'announce');
+  const [star] = favourites(started.squad).slice(2);
+  await visit(page, started.squad, `/teams?withPlayerId=${star.id}`);
+  await tap(page, 'More actions');
+  await tap(page, 'Bring a player to a share');
+  await page.getByRole('textbox', { name: 'Bring him to (%)' }).fill('7');
+  await tap(page, /^Apply to/);
+  await tap(page, 'Back');
+  await expect(count(page, 'Teams')).toHaveText('1');
+
+  await visit(page, await backend.moveOn(started.squad, 'announce'), '/teams?status=flagged');
+  await tap(page, 'Auto-replace');
+  await tap(page, /^Apply to/);
+  await tap(page, 'Back');
+  await see(page, 'No team needs repair');
+});
+
+test('a substitute whom the user keeps is still kept on the next visit', async ({ page, backend }) => {
+  const { squad } = await startWithTeams(page, backend);
   const before = await storedTeams(page, backend);
-  const kept = squad.players.find((player) => player.substitute && holding(before, player).length > 0);
+  const { xiIds } = teamSheets(squad);
+  const kept = favourites(squad).find(({ id }) => !xiIds.includes(id));
+  await announceXI({ ...backend.context, editorId: null }, squad.match.id, { xiIds, substituteIds: [kept.id] });
   const keep = page.getByRole('switch', { name: `Keep ${kept.name}` });
 
   await visit(page, squad, '/repair');
