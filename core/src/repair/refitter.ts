@@ -58,6 +58,8 @@ export function createRefitter(portfolio: Portfolio, waivable: readonly Relaxabl
   const granted = subsetsOf(WAIVER_ORDER.filter((rule) => waivable.includes(rule)));
   // A search with no limit on swaps covers the same lineups from any team, so one failure answers for the rest.
   const exhausted = new Map<TeamRules, Set<string>>();
+  // Stuck teams mostly share a cause, so what helped the last one is tried first.
+  let lastWaivers = WAIVER_ORDER;
 
   function attempt(
     team: Team,
@@ -94,11 +96,12 @@ export function createRefitter(portfolio: Portfolio, waivable: readonly Relaxabl
     explain(team: Team, demand: Demand): Stuck {
       const helps = (waived: readonly RelaxableRule[]) =>
         attempt(team, demand, waived, (options, swaps) => options(swaps, placements.isFree));
-      let waivers = helps(WAIVER_ORDER) ? [...WAIVER_ORDER] : [];
+      let waivers = [...([...new Set([lastWaivers, WAIVER_ORDER])].find(helps) ?? [])];
       for (const rule of [...waivers].reverse()) {
         const fewer = waivers.filter((other) => other !== rule);
         if (helps(fewer)) waivers = fewer;
       }
+      if (waivers.length > 0) lastWaivers = waivers;
       return { team, waivers, reason: whyStuck(waivers, rulesForTeam(team, strategies), demand, squad) };
     },
   };

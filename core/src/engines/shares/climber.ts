@@ -55,8 +55,9 @@ export function createClimber(roster: Roster, { taken, crowd }: Draft): Climb {
       trials--;
       const rival = chooseLeaders(members, prices, value + MIN_GAIN - sumAt(price, members));
       if (!rival) return false;
-      const rivalPenalty = members === team.members ? penalty : crowd.penalty(members);
-      const rivalValue = sumSeats(prices, rival) - rivalPenalty;
+      const worth = sumSeats(prices, rival);
+      const rivalPenalty = members === team.members ? penalty : crowd.penalty(members, worth - value);
+      const rivalValue = worth - rivalPenalty;
       if (rivalValue <= value) return false;
       team = rival;
       penalty = rivalPenalty;

@@ -31,8 +31,11 @@ export class Crowd {
     return this.minDifference === 0 || this.penalty(members) < Infinity;
   }
 
-  /** The penalty for each player above eight shared with each team, or Infinity under the minimum difference. */
-  penalty(members: readonly number[]): number {
+  /**
+   * The penalty for each player above eight shared with each team. It is Infinity under the minimum difference, and as
+   * soon as it passes `most`.
+   */
+  penalty(members: readonly number[], most = Infinity): number {
     const { blocks, minDifference, overlapPenalty } = this;
     if (minDifference === 0 && overlapPenalty === 0) return 0;
     let overlap = 0;
@@ -52,7 +55,9 @@ export class Crowd {
       }
       if (threeOff === 0) continue;
       if (minDifference > 0 && [same, oneOff, twoOff, threeOff][minDifference - 1] !== 0) return Infinity;
-      if (twoOff !== 0) overlap += countBits(twoOff) + countBits(oneOff) + countBits(same);
+      if (twoOff === 0) continue;
+      overlap += countBits(twoOff) + (oneOff && countBits(oneOff) + countBits(same));
+      if (overlap * overlapPenalty > most) return Infinity;
     }
     return overlap * overlapPenalty;
   }
