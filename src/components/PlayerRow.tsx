@@ -1,5 +1,5 @@
 import { isNotPlaying, type Fixture, type Player } from '@elevenfold/core';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../theme/metrics';
 import { Card } from './Card';
@@ -31,8 +31,7 @@ interface Props {
   touch?: TouchProps;
 }
 
-// A tap in the builder renders every visible row again, and this part of each has not changed.
-const PlayerFacts = memo(function PlayerFacts({ player, match }: Pick<Props, 'player' | 'match'>) {
+function PlayerFacts({ player, match }: Pick<Props, 'player' | 'match'>) {
   return (
     <>
       <Monogram side={player.realTeam} match={match} size={34} />
@@ -54,7 +53,7 @@ const PlayerFacts = memo(function PlayerFacts({ player, match }: Pick<Props, 'pl
       </Stack>
     </>
   );
-});
+}
 
 export function PlayerRow({ player, match, end, children, touch }: Props) {
   const line = (
@@ -72,14 +71,16 @@ export function PlayerRow({ player, match, end, children, touch }: Props) {
 }
 
 export const PlayerCheck = ({
+  player,
+  match,
   checked,
   onToggle,
-  ...row
-}: Pick<Props, 'player' | 'match'> & { checked: boolean; onToggle: () => void }) => (
+}: Pick<Props, 'player' | 'match'> & { checked: boolean; onToggle: (playerId: string) => void }) => (
   <PlayerRow
-    {...row}
+    player={player}
+    match={match}
     end={<Tick checked={checked} />}
-    touch={{ role: 'checkbox', 'aria-checked': checked, onPress: onToggle }}
+    touch={{ role: 'checkbox', 'aria-checked': checked, onPress: () => onToggle(player.id) }}
   />
 );
 

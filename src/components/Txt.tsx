@@ -14,19 +14,13 @@ interface Props extends TextProps {
 // The phone's own text size applies on top of the app's, up to this much in all.
 const LARGEST_SCALE = 1.6;
 
-export function Txt({
-  kind = 'body',
-  colour = kind === 'detail' ? 'muted' : 'text',
-  centred,
-  fill,
-  style,
-  ...props
-}: Props) {
+export function Txt({ kind = 'body', colour, centred, fill, style, ...props }: Props) {
   const { type, colours, fontScale } = useTheme();
+  const color = colours[colour ?? (kind === 'detail' ? 'muted' : 'text')];
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_SCALE / fontScale}
-      style={[type(kind), { color: colours[colour] }, centred && { textAlign: 'center' }, fill && { flex: 1 }, style]}
+      style={[type(kind), { color }, centred && { textAlign: 'center' }, fill && { flex: 1 }, style]}
       {...props}
     />
   );

@@ -13,7 +13,7 @@ import { BuilderFooter } from './strategy/BuilderFooter';
 import { QuickStartSheet } from './strategy/QuickStartSheet';
 import { StepBar } from './strategy/StepBar';
 import { STEP_BODIES } from './strategy/stepBodies';
-import { STEPS, stepOf, type Step } from './strategy/steps';
+import { STEPS, stepOf, type Step, type StepProps } from './strategy/steps';
 import { useGenerate } from './strategy/useGenerate';
 
 /** A draft from before the announcement is narrowed to the XI, or it would make teams that need repair at once. */
@@ -25,7 +25,7 @@ function openingPlan(draft: Notes['draft'] | null, squad: Squad): Plan {
 function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> & { draft: Note<'draft'> }) {
   const { match, squad } = data;
   const { toast } = useToast();
-  const { control, setValue, reset, handleSubmit } = useForm({
+  const { control, getValues, setValue, reset, handleSubmit } = useForm({
     resolver: zodResolver(planSchema),
     defaultValues: openingPlan(kept, squad),
   });
@@ -40,9 +40,10 @@ function Builder({ data, route, draft: { kept, keep } }: MatchProps<'Strategy'> 
   const [xiAnnounced] = useState(match.xiAnnounced);
   useEffect(() => keep({ plan, step, xiAnnounced }), [keep, plan, step, xiAnnounced]);
 
-  function change(choices: Partial<Plan>): void {
+  const change: StepProps['change'] = (given) => {
+    const choices = typeof given === 'function' ? given(getValues() as Plan) : given;
     for (const name of Object.keys(choices) as (keyof Plan)[]) setValue(name, choices[name]);
-  }
+  };
 
   function startFrom(name: string, start: Plan): void {
     reset(start);

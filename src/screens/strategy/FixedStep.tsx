@@ -4,22 +4,20 @@ import { PlayerCheck } from '../../components/PlayerRow';
 import { StepHeading } from './StepBar';
 import { playersOnStep, type StepProps } from './steps';
 
-export const FixedStep = ({ data: { squad, match }, plan, change }: StepProps) => (
-  <PlayerList
-    header={
-      <StepHeading
-        step="fixed"
-        text={`Players in every team: ${plan.fixedIds.length} of up to ${MAX_FIXED}. This is optional.`}
-      />
-    }
-    players={playersOnStep(plan, squad, plan.fixedIds)}
-    row={(player) => (
-      <PlayerCheck
-        player={player}
-        match={match}
-        checked={plan.fixedIds.includes(player.id)}
-        onToggle={() => change({ fixedIds: toggled(plan.fixedIds, player.id) })}
-      />
-    )}
-  />
-);
+export function FixedStep({ data: { squad, match }, plan, change }: StepProps) {
+  const toggle = (id: string) => change(({ fixedIds }) => ({ fixedIds: toggled(fixedIds, id) }));
+  return (
+    <PlayerList
+      header={
+        <StepHeading
+          step="fixed"
+          text={`Players in every team: ${plan.fixedIds.length} of up to ${MAX_FIXED}. This is optional.`}
+        />
+      }
+      players={playersOnStep(plan, squad, plan.fixedIds)}
+      row={(player) => (
+        <PlayerCheck player={player} match={match} checked={plan.fixedIds.includes(player.id)} onToggle={toggle} />
+      )}
+    />
+  );
+}

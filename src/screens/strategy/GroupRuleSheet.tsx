@@ -46,6 +46,7 @@ interface Props {
 export function GroupRuleSheet({ plan, squad, rule, onSave, onClose }: Props) {
   const [draft, setDraft] = useState<Draft>({ kind: 'atLeast', count: 1, playerIds: [], ...rule });
   const change = (part: Partial<Draft>) => setDraft({ ...draft, ...part });
+  const toggle = (id: string) => setDraft((held) => ({ ...held, playerIds: toggled(held.playerIds, id) }));
   const { kind, playerIds } = draft;
   const ready = finished(draft);
   const players = sortedBy(
@@ -96,7 +97,7 @@ export function GroupRuleSheet({ plan, squad, rule, onSave, onClose }: Props) {
               player={player}
               match={squad.match}
               checked={playerIds.includes(player.id)}
-              onToggle={() => change({ playerIds: toggled(playerIds, player.id) })}
+              onToggle={toggle}
             />
           ))}
         </>

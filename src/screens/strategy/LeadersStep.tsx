@@ -1,4 +1,4 @@
-import { MAX_WEIGHT, nameOf, type Player } from '@elevenfold/core';
+import { MAX_WEIGHT, nameOf, type Plan, type Player, type Squad } from '@elevenfold/core';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Layout';
 import { Disc } from '../../components/Monogram';
@@ -20,18 +20,31 @@ const SEATS = [
   { field: 'vcWeights', letters: 'VC', title: 'Vice-captain' },
 ] as const;
 
-function LeaderRow({ player, data: { squad, match }, plan, change }: StepProps & { player: Player }) {
+type Weights = Pick<Plan, 'captainWeights' | 'vcWeights'>;
+
+/** What the row of someone who is no candidate is given, so that other rows' weights do not redraw it. */
+const NO_WEIGHTS: Weights = { captainWeights: [], vcWeights: [] };
+
+interface RowProps extends Pick<StepProps, 'change'> {
+  player: Player;
+  squad: Squad;
+  weights: Weights;
+}
+
+function LeaderRow({ player, squad, weights, change }: RowProps) {
   const { colours } = useTheme();
   const name = nameOf(player.id, squad);
   const seats = SEATS.map(({ field, ...seat }) => {
-    const others = plan[field].filter(({ playerId }) => playerId !== player.id);
-    const weight = plan[field].find(({ playerId }) => playerId === player.id)?.weight ?? 0;
+    const weight = weights[field].find(({ playerId }) => playerId === player.id)?.weight ?? 0;
     const share = percentOf(
       weight,
-      others.reduce((sum, other) => sum + other.weight, weight),
+      weights[field].reduce((sum, each) => sum + each.weight, 0),
     );
     const weigh = (to: number) =>
-      change({ [field]: to > 0 ? [...others, { playerId: player.id, weight: to }] : others });
+      change((plan) => {
+        const others = plan[field].filter(({ playerId }) => playerId !== player.id);
+        return { [field]: to > 0 ? [...others, { playerId: player.id, weight: to }] : others };
+      });
     return { ...seat, weight, share, weigh };
   });
 
@@ -54,7 +67,7 @@ function LeaderRow({ player, data: { squad, match }, plan, change }: StepProps &
   ));
 
   return (
-    <PlayerRow player={player} match={match} end={<Row gap="none">{toggles}</Row>}>
+    <PlayerRow player={player} match={squad.match} end={<Row gap="none">{toggles}</Row>}>
       {seats.map(
         ({ title, weight, share, weigh }) =>
           weight > 0 && (
@@ -70,23 +83,24 @@ function LeaderRow({ player, data: { squad, match }, plan, change }: StepProps &
   );
 }
 
-export function LeadersStep(props: StepProps) {
-  const { plan, data } = props;
+export function LeadersStep({ data: { squad }, plan, change }: StepProps) {
   const header = (
     <>
       <StepHeading
         step="leaders"
         text={`Tap C and VC to name candidates. With no VC, any teammate can be one. ${SHARE_ENGINES} follow the weights.`}
       />
-      <EngineHint {...props} what="weights" />
+      <EngineHint plan={plan} change={change} what="weights" />
     </>
   );
   const named = [...plan.captainWeights, ...plan.vcWeights].map(({ playerId }) => playerId);
   return (
     <PlayerList
       header={header}
-      players={playersOnStep(plan, data.squad, named)}
-      row={(player) => <LeaderRow {...props} player={player} />}
+      players={playersOnStep(plan, squad, named)}
+      row={(player) => (
+        <LeaderRow {...{ player, squad, change }} weights={named.includes(player.id) ? plan : NO_WEIGHTS} />
+      )}
     />
   );
 }

@@ -13,6 +13,7 @@ const TOP = 16;
 
 export function PoolStep({ data: { squad, match }, plan, change }: StepProps) {
   const everyone = defaultPlan(squad).poolIds;
+  const toggle = (id: string) => change(({ poolIds }) => ({ poolIds: toggled(poolIds, id) }));
   const header = (
     <>
       <StepHeading
@@ -35,12 +36,7 @@ export function PoolStep({ data: { squad, match }, plan, change }: StepProps) {
       header={header}
       players={eligiblePlayers({ ...plan, poolIds: everyone, selBands: [] }, squad)}
       row={(player) => (
-        <PlayerCheck
-          player={player}
-          match={match}
-          checked={plan.poolIds.includes(player.id)}
-          onToggle={() => change({ poolIds: toggled(plan.poolIds, player.id) })}
-        />
+        <PlayerCheck player={player} match={match} checked={plan.poolIds.includes(player.id)} onToggle={toggle} />
       )}
     />
   );

@@ -22,7 +22,8 @@ export const stepOf = ({ step }: PlanProblem): Step => (step === 'more' ? 'engin
 export interface StepProps {
   data: MatchData;
   plan: Plan;
-  change: (choices: Partial<Plan>) => void;
+  /** Given a function of the plan, a row's handler need not depend on the plan, so a tap redraws only its own row. */
+  change: (choices: Partial<Plan> | ((plan: Plan) => Partial<Plan>)) => void;
   onStep: (step: Step) => void;
   /** The batch takes the place of the user's unexported teams. */
   replacing: boolean;
