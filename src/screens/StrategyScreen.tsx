@@ -13,7 +13,7 @@ import { BuilderFooter } from './strategy/BuilderFooter';
 import { QuickStartSheet } from './strategy/QuickStartSheet';
 import { StepBar } from './strategy/StepBar';
 import { STEP_BODIES } from './strategy/stepBodies';
-import { STEPS, stepOf, type Step, type StepProps } from './strategy/steps';
+import { stepOf, type Step, type StepProps } from './strategy/steps';
 import { useGenerate } from './strategy/useGenerate';
 
 /** A draft from before the announcement is narrowed to the XI, or it would make teams that need repair at once. */
