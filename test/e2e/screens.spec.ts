@@ -73,7 +73,7 @@ for (const { width, longNames, ...look } of LOOKS) {
 
     await page.setViewportSize({ width, height: width === 360 ? 740 : 844 });
     await loadLeague(backend.context.db, new Date());
-    const squad = await backend.addMatch({ startsInHours: 1.2 });
+    const squad = await backend.addMatch({ startsInHours: 0.48 });
     if (longNames) await lengthenNames(backend, squad);
     await page.goto('/');
     await inspect('sign-in', 'Continue with');
