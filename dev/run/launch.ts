@@ -35,13 +35,14 @@ export async function launch(start: (addresses: Addresses, box: CodeBox) => Prom
     createCodeBox(({ to, code }) => console.log(`Sign-in code for ${to}: ${code}`)),
   );
 
+  const logins = 'Staff site' in backend.links ? Object.values(LOGINS) : [LOGINS.player];
   const lines = [
     ...Object.entries({
       ...backend.links,
       'Dev page': `${backend.url}/dev`,
       ...(lan && { 'Expo Go': `exp://${addresses.host}:${addresses.appPort}` }),
     }),
-    ...Object.values(LOGINS).map(({ email, about }) => ['Test login', `${email} (${about})`] as const),
+    ...logins.map(({ email, about }) => ['Test login', `${email} (${about})`] as const),
   ].map(([name, value]) => `  ${name.padEnd(12)}${value}`);
   console.log(['', 'Elevenfold is running. Sign-in codes appear here. Ctrl-C stops it.', '', ...lines, ''].join('\n'));
 
