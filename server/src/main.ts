@@ -28,7 +28,8 @@ async function main(): Promise<void> {
   const stopWorker = await startWorker(context);
   await api.listen({ host: settings.HOST, port: settings.PORT });
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  // The listeners stay, because npm passes on a signal that the whole process group has already had.
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   await Promise.all([api.close(), stopWorker()]);
   await context.db.$client.end();
   log.info('Stopped');

@@ -117,12 +117,16 @@ test('sign-in limits hold across processes', async () => {
   expect(statuses).toEqual([204, 204, 204, 204, 204, 204, 429, 429]);
 });
 
-test('a server told to stop finishes the sync in hand first', async () => {
+test('a server told to stop, even twice, finishes the sync in hand first', async () => {
   let exited;
   await strikeHalfway(
     'holdings',
     () => device.generate(squad.match.id, 50),
-    () => void (exited = server.end('SIGTERM')),
+    async () => {
+      void server.end('SIGTERM');
+      await eventually(() => expect(fetch(`${server.url}/health`)).rejects.toThrow());
+      exited = server.end('SIGTERM');
+    },
   );
   expect(await exited).toEqual([0, null]);
   expect(await storedTeams()).toBe(50);
