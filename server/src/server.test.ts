@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { apiClient } from '../../test/support/apiClient';
 import { sampleStrategy } from '../../test/support/samples';
 import { HOUR, startTestServer, teamFor } from '../../test/support/testServer';
 import { users } from './account/tables';
@@ -108,6 +109,20 @@ test.each(Object.entries(ACCESS))('%s answers %j', async (route, statuses) => {
     );
   expect(replies.map(({ status }) => status)).toEqual(statuses);
   expect(JSON.stringify(replies.slice(0, -1))).not.toContain(owner.user.id);
+});
+
+test('requests that arrive together each get their own session and squad', async () => {
+  const clients = [await server.signIn(), await server.signIn(), apiClient(server.url, 'no-such-token')];
+  const ids = [squad.match.id, (await server.addMatch()).match.id, 'no-such-match'];
+  const often = (list) => Array(10).fill(list).flat();
+  const [accounts, squads] = await Promise.all([
+    Promise.all(often(clients).map(async (client) => (await client.get('/account')).body)),
+    Promise.all(often(ids).map(async (id) => (await clients[0].get(`/matches/${id}/players`)).body)),
+  ]);
+  expect(accounts.map(({ id, code }) => id ?? code)).toEqual(
+    often([clients[0].user.id, clients[1].user.id, 'signed_out']),
+  );
+  expect(squads.map(({ match, code }) => match?.id ?? code)).toEqual(often([ids[0], ids[1], 'not_found']));
 });
 
 test('a staff route is guarded however its path is spelt', async () => {

@@ -1,7 +1,8 @@
 import { ACCOUNT_DELETED } from '@elevenfold/core/api/error';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { readUser } from '../account/users';
+import { batched } from '../database/batched';
 import type { Routes } from '../http/api';
 import { Refusal } from '../http/refusal';
 import { hashOf } from './secrets';
@@ -33,11 +34,14 @@ export function sessionOf({ session }: Pick<FastifyRequest, 'session'>): Session
 
 /** Every route needs a session unless it says that it is public, and every route under /staff needs an editor's. */
 export const guardRoutes: Routes = (api, { db, now }) => {
-  const findSession = db
+  const findSessions = db
     .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('find_sessions');
+  const findSession = batched(async (hashes) =>
+    (await findSessions.execute({ hashes })).map((session) => [session.tokenHash, session]),
+  );
 
   api.decorateRequest('session', null);
   api.addHook('onRequest', async (request) => {
@@ -45,7 +49,7 @@ export const guardRoutes: Routes = (api, { db, now }) => {
     if (url === undefined || config.public) return;
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const [session] = token ? await findSession.execute({ tokenHash: hashOf(token) }) : [];
+    const session = token && (await findSession(hashOf(token)));
     if (!session) throw signedOut();
     const { tokenHash, userId, expiresAt } = session;
     if (!userId) throw accountDeleted();
