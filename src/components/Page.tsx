@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { Freeze } from 'react-freeze';
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-aware-scroll-view';
@@ -34,6 +34,7 @@ function Cell({ onLayout, ...props }: ViewProps) {
 }
 
 const NO_ANCHOR = { disabled: true };
+const DRAW_AHEAD = 500;
 
 /** A screen's body when it is a long list. `header` scrolls with it. */
 export function ListPage<Item>({
@@ -43,10 +44,14 @@ export function ListPage<Item>({
   // In a browser the rows of a covered screen have no height, and the list would draw them all to fill itself.
   // React's Activity will not do: it cleans up effects, after which FlashList throws on fewer rows.
   const paused = !useIsFocused() && IN_BROWSER;
+  // The first paint waits only for the rows that are in view.
+  const [drawDistance, setDrawDistance] = useState(0);
   return (
     <Freeze freeze={paused}>
       <FlashList
         {...SCROLLER}
+        drawDistance={drawDistance}
+        onLoad={() => setTimeout(() => setDrawDistance(DRAW_AHEAD))}
         contentContainerStyle={styles.list}
         maintainVisibleContentPosition={NO_ANCHOR}
         CellRendererComponent={Cell}

@@ -6,7 +6,7 @@ export interface RunOptions {
   onProgress?: (fraction: number) => void;
 }
 
-const SLICE_MS = 20;
+const SLICE_MS = 30;
 
 /** Runs a job as the stretch between two fractions of a larger one. */
 export function* stage<T>(from: number, to: number, work: Work<T>): Work<T> {
