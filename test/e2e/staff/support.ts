@@ -19,12 +19,12 @@ export const sampleMatch = (backend, options = {}) => addMatch(backend.context, 
 /** The match as users get it. */
 export const published = (backend, id) => loadSquad(backend.context.db, id, new Date());
 
-/** The page fits the screen and passes axe, light and dark. STAFF_SHOTS names a folder for pictures of it. */
+/** The page fits the screen and passes axe, light and dark. SCREENSHOTS names a folder for pictures of it. */
 export async function expectFinished(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
-    if (process.env.STAFF_SHOTS)
-      await page.screenshot({ path: `${process.env.STAFF_SHOTS}/${name}.${colorScheme}.png` });
+    if (process.env.SCREENSHOTS)
+      await page.screenshot({ path: `${process.env.SCREENSHOTS}/staff/${name}.${colorScheme}.png` });
     expect(await seriousAxeFindings(page), `${name}, ${colorScheme}`).toEqual([]);
   }
   expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), name).toBeLessThanOrEqual(0);
