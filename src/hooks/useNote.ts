@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { useApp } from '../context/AppContext';
 import { useSession } from '../context/SessionContext';
 import { KEYS } from '../store/disk';
@@ -23,4 +23,14 @@ export function useNote<Name extends keyof Notes>(scope: string, name: Name): No
   });
   const keep = useCallback((value: Notes[Name] | null) => void disk.write(key, value), [disk, key]);
   return kept === undefined ? null : { kept, keep };
+}
+
+/** State that starts as the note was kept, and is kept again with each change. */
+export function useNoteState<Name extends keyof Notes>({ kept, keep }: Note<Name>, blank: Notes[Name]) {
+  const [value, setValue] = useState(kept ?? blank);
+  const change = (to: Notes[Name]) => {
+    setValue(to);
+    keep(to);
+  };
+  return [value, change] as const;
 }

@@ -1,7 +1,7 @@
 import { exportStateOf, listOf, shortNameOf } from '@elevenfold/core';
 import { orderForEntry } from '@elevenfold/core/insight';
 import * as Haptics from 'expo-haptics';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Button, IconButton } from '../components/Button';
 import { Tick } from '../components/Choices';
 import { percentOf } from '../components/format';
@@ -14,14 +14,13 @@ import { EmptyCard } from '../components/States';
 import { Touch } from '../components/Touch';
 import { Txt } from '../components/Txt';
 import { useChosenTeams } from '../hooks/useChosenTeams';
-import { useNote, type Note } from '../hooks/useNote';
-import type { Notes } from '../store/notes';
+import { useNote, useNoteState, type Note } from '../hooks/useNote';
 import { EntrySheet } from './teams/EntrySheet';
 
 function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<'entry'> }) {
   const { match, squad, actions } = data;
   const chosen = useChosenTeams(data.teams, route.params.teamIds);
-  const [place, setPlace] = useState<Notes['entry']>(note.kept ?? { order: null });
+  const [place, move] = useNoteState(note, { order: null });
   const teams = useMemo(() => {
     const byId = new Map(chosen.map((team) => [team.id, team]));
     return [...new Set([...(place.order ?? []).flatMap((id) => byId.get(id) ?? []), ...chosen])];
@@ -41,10 +40,6 @@ function Run({ data, route, note }: MatchProps<'Entry'> & { note: Note<'entry'> 
       </MatchFrame>
     );
 
-  const move = (to: Notes['entry']) => {
-    setPlace(to);
-    note.keep(to);
-  };
   const goTo = (other: typeof next) => other && move({ ...place, teamId: other.id });
   const reorder = (byChanges: boolean) =>
     move({ order: byChanges ? orderForEntry(chosen, squad).map(({ id }) => id) : null });

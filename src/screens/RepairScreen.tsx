@@ -1,24 +1,20 @@
 import { nameOf, toggled, type RelaxableRule } from '@elevenfold/core';
 import { proposeRepair } from '@elevenfold/core/repair';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { Card } from '../components/Card';
 import { MatchFrame, withMatch, type MatchProps } from '../components/MatchFrame';
 import { ToggleRow } from '../components/MenuRow';
 import { ProposalFrame } from '../components/ProposalFrame';
 import { EmptyCard } from '../components/States';
-import { useNote, type Note } from '../hooks/useNote';
+import { useNote, useNoteState, type Note } from '../hooks/useNote';
 
 function Repair({ data, note }: MatchProps<'Repair'> & { note: Note<'substitutes'> }) {
   const { squad, teams } = data;
-  const [keepIds, setKeepIds] = useState(note.kept ?? []);
+  const [keepIds, setKeepIds] = useNoteState(note, []);
   const propose = useCallback(
     (waivable: RelaxableRule[]) => proposeRepair(data, { keepIds, waivable }),
     [data, keepIds],
   );
-  const choose = (ids: string[]) => {
-    setKeepIds(ids);
-    note.keep(ids);
-  };
   const substitutes = squad.players.filter(
     ({ id, substitute }) => substitute && teams.some((team) => team.playerIds.includes(id)),
   );
@@ -43,7 +39,7 @@ function Repair({ data, note }: MatchProps<'Repair'> & { note: Note<'substitutes
               key={id}
               label={`Keep ${nameOf(id, squad)}`}
               on={keepIds.includes(id)}
-              onChange={() => choose(toggled(keepIds, id))}
+              onChange={() => setKeepIds(toggled(keepIds, id))}
             />
           ))}
         </Card>
